@@ -1,0 +1,15 @@
+export * from "./accounts";
+export * from "./alerts";
+export * from "./common";
+export * from "./community";
+export * from "./feed";
+export * from "./groups";
+export * from "./live";
+export * from "./media";
+export * from "./notifications";
+export * from "./posts";
+export * from "./postTimes";
+export * from "./text";
+export * from "./time";
+export * from "./topics";
+export { z } from "./zod";

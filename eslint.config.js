@@ -1,0 +1,52 @@
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const SOURCE = [
+  "contract/src/**/*.ts",
+  "server/src/**/*.ts",
+  "mobile/src/**/*.{ts,tsx}",
+  "mobile/*.tsx",
+];
+
+export default defineConfig([
+  globalIgnores(["**/dist/", "**/.expo/", "**/.cache/", "data/", "test-results/"]),
+  expo,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    settings: { "import/ignore": ["node_modules"] },
+    // `tsc` and the test runners check imports already, and far faster.
+    rules: {
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: SOURCE,
+    rules: {
+      ...typescript.configs.recommended.at(-1).rules,
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      // A schema and its type, or a function and its overloads, share a name on purpose.
+      "@typescript-eslint/no-redeclare": "off",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ["mobile/src/**/*.{ts,tsx}"],
+    ignores: ["mobile/src/device/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: ["Platform"],
+          message: "Only device/ knows the platform.",
+        },
+      ],
+    },
+  },
+  // Playwright's fixtures call a function named `use`, which is not React's.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+]);

@@ -1,0 +1,105 @@
+import type { AddressInfo } from "node:net";
+import compress from "@fastify/compress";
+import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+import { type AccessTokens, createAccessTokens } from "./accounts/accessTokens";
+import { accountRoutes } from "./accounts/routes";
+import { alertRoutes } from "./alerts/routes";
+import { communityRoutes } from "./community/routes";
+import type { Store } from "./db/store";
+import { feedRoutes } from "./feed/routes";
+import { formRoutes } from "./forms/routes";
+import { groupRoutes } from "./groups/routes";
+import { guardRoutes } from "./http/access";
+import { describeRoutes } from "./http/description";
+import { answerErrors } from "./http/errors";
+import { setDefaultHeaders } from "./http/headers";
+import { healthRoutes } from "./http/health";
+import { webAppRoutes } from "./http/webApp";
+import { Jobs } from "./jobs";
+import { likeRoutes } from "./likes/routes";
+import { liveRoutes } from "./live/routes";
+import { mediaRoutes } from "./media/routes";
+import { notificationRoutes } from "./notifications/routes";
+import { peopleRoutes } from "./people/routes";
+import { postRoutes } from "./posts/routes";
+import { publicRoutes } from "./public/routes";
+import { requestRoutes } from "./requests/routes";
+import { loadSecret } from "./secret";
+import type { Settings } from "./settings";
+import { ticketRoutes } from "./tickets/routes";
+
+declare module "fastify" {
+  interface FastifyInstance {
+    settings: Settings;
+    store: Store;
+    secret: string;
+    accessTokens: AccessTokens;
+    jobs: Jobs;
+    /** The address to put in links, with no slash at the end. */
+    publicUrl(): string;
+  }
+}
+
+const SUBJECTS = [
+  healthRoutes,
+  communityRoutes,
+  accountRoutes,
+  peopleRoutes,
+  groupRoutes,
+  feedRoutes,
+  postRoutes,
+  alertRoutes,
+  likeRoutes,
+  mediaRoutes,
+  notificationRoutes,
+  liveRoutes,
+  publicRoutes,
+  formRoutes,
+  requestRoutes,
+  ticketRoutes,
+];
+
+export interface AppOptions {
+  settings: Settings;
+  store: Store;
+  /** The web build to serve under `/app/`. */
+  webDir?: string;
+  logger?: FastifyServerOptions["logger"];
+}
+
+/** Builds the server. The caller listens, starts `app.jobs`, and closes the store afterwards. */
+export async function buildApp({
+  settings,
+  store,
+  webDir,
+  logger,
+}: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+  });
+  const secret = await loadSecret(settings.dataDir);
+  app.decorate("settings", settings);
+  app.decorate("store", store);
+  app.decorate("secret", secret);
+  app.decorate("accessTokens", createAccessTokens(secret));
+  app.decorate("jobs", new Jobs(app.log));
+  app.decorate("publicUrl", () => {
+    const port = (app.server.address() as AddressInfo | null)?.port ?? settings.port;
+    const host = settings.host.includes(":") ? `[${settings.host}]` : settings.host;
+    return settings.publicUrl ?? `http://${host}:${port}`;
+  });
+  app.addHook("preClose", () => app.jobs.stop());
+
+  app.setSerializerCompiler(serializerCompiler);
+  answerErrors(app);
+  setDefaultHeaders(app);
+  guardRoutes(app);
+  await app.register(compress, { globalDecompression: false });
+  await describeRoutes(app);
+  for (const routes of SUBJECTS) app.register(routes);
+  if (webDir) app.register(webAppRoutes, { webDir });
+  return app;
+}

@@ -1,0 +1,39 @@
+import { idSchema, type Page, PAGE_SIZE } from "@tribal-news/contract";
+import { type Expression, sql, type SqlBool } from "kysely";
+import { invalid } from "../http/refusal";
+
+/** A place in a list that is ordered by a number (usually a time) and then by id. */
+export interface Position {
+  at: number;
+  id: string;
+}
+
+export function readCursor(cursor: string | undefined): Position | null {
+  if (!cursor) return null;
+  const [, at, id] = /^(-?\d{1,16})_(.+)$/.exec(cursor) ?? [];
+  const { data: validId } = idSchema.safeParse(id);
+  if (!validId) throw invalid({ cursor: "This is not a cursor that the server gave." });
+  return { at: Number(at), id: validId };
+}
+
+/** True for the rows that follow `position` when `columns` (number, id) are sorted in `order`. */
+export function after(
+  position: Position | null,
+  columns: [at: string, id: string],
+  order: "asc" | "desc" = "desc",
+): Expression<SqlBool> {
+  if (!position) return sql.lit(true);
+  const comparison = sql.raw(order === "desc" ? "<" : ">");
+  const row = sql.join(columns.map((column) => sql.ref(column)));
+  return sql`(${row}) ${comparison} (${position.at}, ${position.id})`;
+}
+
+/** Read this many rows: the extra one shows whether another page follows. */
+export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+export function toPage<Row>(rows: Row[], positionOf: (row: Row) => Position): Page<Row> {
+  const items = rows.slice(0, PAGE_SIZE);
+  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  const position = last === undefined ? null : positionOf(last);
+  return { items, nextCursor: position && `${position.at}_${position.id}` };
+}

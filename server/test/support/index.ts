@@ -1,0 +1,25 @@
+import { inject, onTestFinished, vi } from "vitest";
+import { startCommunity } from "./community";
+import { createDatabase } from "./postgresCluster";
+
+export { PASSWORD } from "./client";
+
+/** Settings for an empty store on the database that this run of the suite uses. */
+export async function emptyDatabase() {
+  const clusterUrl = inject("postgresUrl");
+  return clusterUrl ? { DATABASE_URL: await createDatabase(clusterUrl) } : {};
+}
+
+/** `startCommunity`, closed when the test ends. Pass another's `env` to share or reopen its store. */
+export async function testCommunity({ env = {}, ...options } = {}) {
+  const database = env.DATA_DIR ? {} : await emptyDatabase();
+  const community = await startCommunity({ env: { ...database, ...env }, ...options });
+  onTestFinished(community.close);
+  return community;
+}
+
+/** Stops the clock at an instant for the rest of the test. Timers keep running. */
+export function setClock(instant) {
+  vi.setSystemTime(new Date(instant));
+  onTestFinished(() => vi.useRealTimers());
+}
