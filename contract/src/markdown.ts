@@ -1,0 +1,81 @@
+import MarkdownIt from "markdown-it";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
+type Token = ReturnType<MarkdownIt["parse"]>[number];
+type NewToken = (type: string, tag: string, nesting: Token["nesting"]) => Token;
+
+const OPENABLE = /^(https?:\/\/|mailto:|tel:)/i;
+// Ten digits with nothing between them are left alone: status card numbers look like that.
+const GAP = "[ .\\u00a0\\u2010-\\u2013-]";
+const PHONE_NUMBER = new RegExp(
+  `((?<![\\w+$/-])(?:\\+?1${GAP}?)?(?:\\([2-9]\\d\\d\\)${GAP}?|[2-9]\\d\\d${GAP})[2-9]\\d\\d${GAP}\\d{4}(?!-?\\d))`,
+);
+
+export const isOpenableLink = (url: string): boolean => OPENABLE.test(url);
+
+function wordsOf(tokens: Token[]): string {
+  return tokens
+    .map((token) => {
+      if (token.children) return wordsOf(token.children);
+      return token.block || token.type.endsWith("break") ? ` ${token.content}` : token.content;
+    })
+    .join("");
+}
+
+/** Turns images into their alt text, unwraps links that may not open, and links phone numbers. */
+function tame(inline: Token[], newToken: NewToken): Token[] {
+  const text = (content: string): Token => Object.assign(newToken("text", "", 0), { content });
+  const dialled = (number: string): Token[] => {
+    const link = newToken("link_open", "a", 1);
+    link.attrSet("href", `tel:+1${number.replace(/\D/g, "").slice(-10)}`);
+    return [link, text(number), newToken("link_close", "a", -1)];
+  };
+  const linksKept: boolean[] = [];
+
+  return inline.flatMap((token) => {
+    if (token.type === "image") return text(wordsOf([token]));
+    if (token.type === "link_open") {
+      const isKept = !linksKept.includes(true) && isOpenableLink(token.attrGet("href") ?? "");
+      linksKept.push(isKept);
+      return isKept ? token : [];
+    }
+    if (token.type === "link_close") return linksKept.pop() ? token : [];
+    if (token.type !== "text" || linksKept.includes(true)) return token;
+    return token.content
+      .split(PHONE_NUMBER)
+      .flatMap((part, index) => (index % 2 === 1 ? dialled(part) : text(part)));
+  });
+}
+
+function configure(): MarkdownIt {
+  const markdown = new MarkdownIt({ breaks: true, html: false, linkify: true, typographer: false });
+  // `tame` judges links instead, so that a refused one keeps its words and loses its brackets.
+  markdown.validateLink = () => true;
+  markdown.core.ruler.push("tame", (state) => {
+    for (const block of state.tokens) {
+      block.children &&= tame(block.children, (...kind) => new state.Token(...kind));
+    }
+  });
+  return markdown;
+}
+
+let shared: MarkdownIt | undefined;
+
+/** The one reading of a post's Markdown, for the app and the public pages alike. */
+export function safeMarkdown(): MarkdownIt {
+  return (shared ??= configure());
+}
+
+/** The words of some Markdown on one line. With `max`, cut to that many visible characters. */
+export function plainText(markdown: string, max: number = Infinity): string {
+  // An excerpt needs only the opening, with room for the marks and addresses that will be dropped.
+  const opening = markdown.slice(0, max * 10);
+  const words = wordsOf(safeMarkdown().parse(opening, {})).replace(/\s+/g, " ").trim();
+  if (words.length <= max) return words;
+  const characters: string[] = [];
+  for (const character of splitGraphemes(words)) {
+    if (characters.length === max) return `${characters.slice(0, -1).join("").trimEnd()}…`;
+    characters.push(character);
+  }
+  return words;
+}
