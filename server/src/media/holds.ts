@@ -65,10 +65,14 @@ export async function holdFiles(
 
 /** Lets go of a record's files, but for those in `keep`. */
 export async function releaseFiles(tx: Tx, holder: Holder, keep: string[] = []): Promise<void> {
-  await tx
+  const released = await tx
     .deleteFrom("mediaHolds")
     .where("holderId", "=", holder.id)
     .where("holderType", "=", holder.type)
     .$if(keep.length > 0, (query) => query.where("mediaKey", "not in", keep))
+    .returning("mediaKey")
     .execute();
+  if (released.length === 0) return;
+  const keys = released.map(({ mediaKey }) => mediaKey);
+  await tx.updateTable("media").set({ releasedAt: Date.now() }).where("key", "in", keys).execute();
 }

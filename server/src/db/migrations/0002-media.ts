@@ -12,8 +12,13 @@ export const createMediaTables: MigrationStep = async (db, text) => {
     .addColumn("height", "integer")
     .addColumn("placeholder", text)
     .addColumn("createdAt", "bigint", required)
+    .addColumn("releasedAt", "bigint")
     .execute();
-  await db.schema.createIndex("mediaByUploader").on("media").column("uploaderId").execute();
+  await db.schema
+    .createIndex("mediaByUploader")
+    .on("media")
+    .columns(["uploaderId", "size"])
+    .execute();
 
   await db.schema
     .createTable("mediaHolds")
@@ -24,4 +29,5 @@ export const createMediaTables: MigrationStep = async (db, text) => {
     .addPrimaryKeyConstraint("mediaHoldsKey", ["mediaKey", "holderType", "holderId"])
     .execute();
   await db.schema.createIndex("mediaHoldsByHolder").on("mediaHolds").column("holderId").execute();
+  await db.schema.createIndex("mediaHoldsByOwner").on("mediaHolds").column("ownerId").execute();
 };

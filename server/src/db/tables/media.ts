@@ -14,6 +14,8 @@ export interface MediaTables {
     height: number | null;
     placeholder: string | null;
     createdAt: Millis;
+    /** When a record last let go of it. */
+    releasedAt: Millis | null;
   };
   mediaHolds: {
     mediaKey: string;

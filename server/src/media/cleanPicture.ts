@@ -1,0 +1,62 @@
+import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS } from "@tribal-news/contract";
+import sharp, { type Metadata, type OutputInfo, type Sharp } from "sharp";
+import { cutShort, isDiskFull, tooManyPixels } from "./refusals";
+import { takingTurns } from "./turns";
+
+export interface PictureFacts {
+  width: number;
+  height: number;
+  placeholder: string;
+}
+
+// Each picture is read once, so the cache would only hold memory and open files.
+sharp.cache(false);
+
+const inTurn = takingTurns();
+const PLACEHOLDER_PIXELS = 12;
+const QUALITIES = [86, 70, 50];
+/** Optimising a JPEG holds all of it in memory. */
+const MAX_OPTIMISED_PIXELS = 8_000_000;
+/** What some phones and scanners do to a JPEG that is otherwise sound. */
+const HARMLESS_FLAW = /Invalid SOS parameters|extraneous bytes before marker|unknown JFIF/;
+
+function encode(picture: Sharp, facts: Metadata, quality: number): Sharp {
+  if (facts.format === "png")
+    return picture.png({ palette: facts.isPalette, effort: facts.isPalette ? 1 : undefined });
+  if (facts.format === "webp") return picture.webp({ quality, effort: 2 });
+  const optimiseCoding = facts.width * facts.height <= MAX_OPTIMISED_PIXELS;
+  return picture.jpeg({ quality, optimiseCoding });
+}
+
+async function rewrite(from: string, to: string, failOn: "warning" | "error"): Promise<OutputInfo> {
+  const facts = await sharp(from, { failOn, limitInputPixels: false }).metadata();
+  if (facts.width * facts.height > MAX_IMAGE_PIXELS) throw tooManyPixels();
+  for (let step = 0; ; step++) {
+    const picture = sharp(from, { failOn, autoOrient: true });
+    const written = await encode(picture, facts, QUALITIES[step]!).toFile(to);
+    const isLastTry = facts.format === "png" || step === QUALITIES.length - 1;
+    if (written.size <= MAX_FILE_BYTES || isLastTry) return written;
+  }
+}
+
+/**
+ * Writes a picture again at its full resolution: upright, in sRGB, and with no metadata, so no
+ * location. Pictures take turns, which bounds the memory that a burst of uploads can use.
+ */
+export function cleanPicture(from: string, to: string): Promise<PictureFacts> {
+  return inTurn(async () => {
+    const { width, height } = await rewrite(from, to, "warning")
+      .catch((error: Error) => {
+        if (HARMLESS_FLAW.test(error.message)) return rewrite(from, to, "error");
+        throw error;
+      })
+      .catch((error: Error) => {
+        throw "status" in error || isDiskFull(error) ? error : cutShort("picture");
+      });
+    const tiny = await sharp(to)
+      .resize(PLACEHOLDER_PIXELS, PLACEHOLDER_PIXELS, { fit: "inside" })
+      .webp({ quality: 40 })
+      .toBuffer();
+    return { width, height, placeholder: `data:image/webp;base64,${tiny.toString("base64")}` };
+  });
+}
