@@ -1,4 +1,4 @@
-import { idSchema, pageOf, pageQuerySchema } from "./common";
+import { idSchema, pageQuerySchema } from "./common";
 import { mediaKeySchema, storedFileSchema } from "./media";
 import { line, prose, visibleLength } from "./text";
 import { z } from "./zod";
@@ -61,5 +61,3 @@ export const receivedRequestsQuerySchema = pageQuerySchema.extend({
 export const sentRequestsQuerySchema = pageQuerySchema.extend({
   internal: z.stringbool().optional(),
 });
-
-export const requestPageSchema = pageOf(documentRequestSchema);

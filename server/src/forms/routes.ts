@@ -1,3 +1,97 @@
+import {
+  doneSchema,
+  draftInputSchema,
+  draftSchema,
+  type Form,
+  idParamsSchema,
+  type MyForm,
+  myFormSchema,
+  pageOf,
+  pageQuerySchema,
+  submissionSchema,
+  submitInputSchema,
+} from "@tribal-news/contract";
+import { readCursor } from "../db/paging";
+import type { Db } from "../db/schema";
+import { accountOf } from "../http/access";
 import type { Routes } from "../http/routes";
+import { writeOnce } from "../http/writeOnce";
+import { formConsoleRoutes } from "./consoleRoutes";
+import { clearDraft, loadDrafts, saveDraft } from "./drafts";
+import { listVisibleForms, loadOpenForm, loadVisibleForm } from "./queries";
+import { loadOwnSubmissions, loadSubmission } from "./submissions";
+import { submitForm } from "./submit";
 
-export const formRoutes: Routes = async () => {};
+/** Reads the person's work on these forms, and returns a function that adds it to one of them. */
+async function ownWork(db: Db, userId: string, forms: Form[]): Promise<(form: Form) => MyForm> {
+  const drafts = await loadDrafts(db, userId, forms);
+  const submissions = await loadOwnSubmissions(
+    db,
+    userId,
+    forms.map(({ id }) => id),
+  );
+  return (form) => ({
+    ...form,
+    draft: drafts.get(form.id) ?? null,
+    submission: submissions.find(({ formId }) => formId === form.id) ?? null,
+  });
+}
+
+export const formRoutes: Routes = async (app) => {
+  const { db, write } = app.store;
+  const params = idParamsSchema;
+  app.register(formConsoleRoutes);
+
+  app.get(
+    "/forms",
+    { schema: { querystring: pageQuerySchema, response: { 200: pageOf(myFormSchema) } } },
+    async (request) => {
+      const account = accountOf(request);
+      const page = await listVisibleForms(db, account, readCursor(request.query.cursor));
+      return { ...page, items: page.items.map(await ownWork(db, account.id, page.items)) };
+    },
+  );
+
+  app.get(
+    "/forms/:id",
+    { schema: { params, response: { 200: myFormSchema } } },
+    async (request) => {
+      const account = accountOf(request);
+      const form = await loadVisibleForm(db, account, request.params.id);
+      return (await ownWork(db, account.id, [form]))(form);
+    },
+  );
+
+  app.put(
+    "/forms/:id/draft",
+    { schema: { params, body: draftInputSchema, response: { 200: draftSchema } } },
+    (request) =>
+      write(async (tx) => {
+        const account = accountOf(request);
+        const form = await loadOpenForm(tx, account, request.params.id);
+        return saveDraft(tx, account, form, request.body);
+      }),
+  );
+
+  app.delete("/forms/:id/draft", { schema: { params, response: { 200: doneSchema } } }, (request) =>
+    write(async (tx) => {
+      const account = accountOf(request);
+      const form = await loadVisibleForm(tx, account, request.params.id);
+      await clearDraft(tx, account.id, form.id);
+      return { ok: true as const };
+    }),
+  );
+
+  app.post(
+    "/forms/:id/submit",
+    { schema: { params, body: submitInputSchema, response: { 200: submissionSchema } } },
+    async (request) => {
+      const account = accountOf(request);
+      // Only the id is kept for a repeat, so that no stored reply holds answers or a name.
+      const id = await writeOnce(request, async (tx) =>
+        submitForm(tx, account, await loadOpenForm(tx, account, request.params.id), request.body),
+      );
+      return loadSubmission(db, id);
+    },
+  );
+};
