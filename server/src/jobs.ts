@@ -11,6 +11,8 @@ interface Job {
 /** Repeating background work. Several servers may run a job at once, so each must be safe to repeat. */
 export class Jobs {
   #jobs: Job[] = [];
+  /** Long work looks at this between steps, so that it does not hold up a shutdown. */
+  isStopping = false;
 
   constructor(private readonly log: FastifyBaseLogger) {}
 
@@ -34,6 +36,7 @@ export class Jobs {
   }
 
   async stop(): Promise<void> {
+    this.isStopping = true;
     for (const job of this.#jobs) clearInterval(job.timer);
     await Promise.all(this.#jobs.map((job) => job.running));
   }
