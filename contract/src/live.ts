@@ -1,6 +1,8 @@
+import { SECOND } from "./time";
+
 /**
  * What `GET /live` tells an open app. `account` means that the reader's own groups or role changed,
- * and `resync` that events may have been missed.
+ * `resync` that events may have been missed, and `heartbeat` only that the stream still works.
  */
 export type LiveEventType =
   | "post"
@@ -11,7 +13,11 @@ export type LiveEventType =
   | "ticket"
   | "account"
   | "community"
-  | "resync";
+  | "resync"
+  | "heartbeat";
+
+/** A stream that stays silent for much longer than this is dead, and should be opened again. */
+export const HEARTBEAT_INTERVAL = 25 * SECOND;
 
 export interface LiveEvent {
   type: LiveEventType;

@@ -5,6 +5,9 @@ import { SECOND } from "@tribal-news/contract";
 import { createTransport } from "nodemailer";
 import type { Settings } from "../settings";
 
+/** How many letters one mailer sends at a time. */
+export const MAIL_CONNECTIONS = 5;
+
 export interface Letter {
   to: string;
   subject: string;
@@ -45,6 +48,7 @@ export function createMailer(settings: Settings): Mailer {
     {
       url: settings.smtpUrl,
       pool: true,
+      maxConnections: MAIL_CONNECTIONS,
       connectionTimeout: 10 * SECOND,
       greetingTimeout: 10 * SECOND,
       socketTimeout: 30 * SECOND,

@@ -21,12 +21,3 @@ export async function queueAlertMail(tx: Tx, postId: string, severity: Severity)
     )
     .execute();
 }
-
-/** Goes through a changed audience again. Whoever has this round's letter gets no second one. */
-export async function readdressAlertMail(tx: Tx, postId: string): Promise<void> {
-  await tx
-    .updateTable("alertMailings")
-    .set({ addressedThrough: FROM_THE_START, queuedAt: Date.now() })
-    .where("postId", "=", postId)
-    .execute();
-}

@@ -4,7 +4,7 @@ import type { Insertable } from "kysely";
 import { ANY_ACCOUNT, audienceKeys, EVERYONE } from "../audience";
 import { announce } from "../db/changes";
 import type { Tables, Tx } from "../db/schema";
-import { queueAlertMail, readdressAlertMail } from "../mail/mailings";
+import { queueAlertMail } from "../mail/mailings";
 import { alertWordingOf } from "./wording";
 
 export interface Target {
@@ -55,8 +55,7 @@ export async function sendNotification(
     audience,
   );
   // Some of the audience may be outside the target's, and so may not learn that this item exists.
-  const mayBeHidden = target?.type === "post" || target?.type === "form";
-  announce(tx, { type: "notification", id: mayBeHidden ? null : id, audience });
+  announce(tx, { type: "notification", id: target && !userId ? null : id, audience });
   return id;
 }
 
@@ -87,7 +86,7 @@ export async function notifyOfPost(tx: Tx, post: Post): Promise<void> {
   announce(tx, { type: "notification", id, audience });
 }
 
-/** Call after a post is edited: its notifications, and an alert's mail, move to its present audience. */
+/** Call after a post is edited: its notifications move to its present audience. */
 export async function reaimNotificationsOf(tx: Tx, post: Post): Promise<void> {
   const own = tx
     .selectFrom("notifications")
@@ -105,7 +104,6 @@ export async function reaimNotificationsOf(tx: Tx, post: Post): Promise<void> {
       .expression(own.select((eb) => ["id", "sentAt", eb.val(key).as("audienceKey")]))
       .execute();
   }
-  if (post.alert?.ending === null) await readdressAlertMail(tx, post.id);
 }
 
 export async function forgetNotificationsAbout(tx: Tx, target: Target): Promise<void> {
