@@ -1,0 +1,49 @@
+import { pdf, plainPicture } from "../media/files";
+import { testCommunity } from "../support";
+
+export const NAME = { key: "name", label: "Name", type: "text", required: true, maxLength: 40 };
+export const SIZE = { key: "size", label: "Size", type: "choice", options: ["M", "XL"] };
+export const PROOF = { key: "proof", label: "Proof", type: "file", required: false };
+
+/** A community with an administrator and a member. */
+export async function testOffice() {
+  const community = await testCommunity();
+  const admin = await community.join({ role: "admin" });
+  const member = await community.join({ name: "Wren Sampleton" });
+  const addForm = (changes = {}) =>
+    admin.post("/admin/forms", {
+      title: "Jacket order",
+      fields: [NAME, SIZE, PROOF],
+      requiresSignature: false,
+      audienceGroupIds: [],
+      open: true,
+      ...changes,
+    });
+  const addRequest = async (changes = {}) =>
+    admin.post("/admin/requests", {
+      title: "Housing agreement",
+      documentKey: await uploadPdf(admin),
+      recipientUserId: member.user.id,
+      internal: false,
+      ...changes,
+    });
+  return { ...community, admin, member, addForm, addRequest };
+}
+
+export const uploadPdf = async (person) => (await person.upload(pdf(), "paper.pdf")).key;
+export const uploadPng = async (person) =>
+  (await person.upload(await plainPicture(60, 20).png().toBuffer(), "mark.png")).key;
+
+/** The status that each person gets for a path. */
+export const statusesFor = (path, people) =>
+  Promise.all(people.map(async (person) => (await person.send("GET", path)).status));
+
+export async function readAll(person, path) {
+  const items = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await person.get(`${path}${path.includes("?") ? "&" : "?"}cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
