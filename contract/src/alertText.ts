@@ -20,7 +20,7 @@ const ENDING_WORDS: Record<AlertEnding, string> = {
 };
 
 /** "Emergency", "All clear" and so on: how an alert stands, in a word or two. */
-export const alertStanding = (alert: AlertState): string =>
+export const alertStanding = (alert: Pick<AlertState, "severity" | "ending">): string =>
   STATE_WORDS[alert.ending ?? alert.severity];
 
 /** What to do while an alert is in effect, and afterwards only how it ended. */
@@ -35,6 +35,10 @@ export const publicPostUrl = (publicUrl: string, id: string): string =>
 
 export const alertHeadline = ({ title, alert }: Pick<Post, "title" | "alert">): string =>
   alert ? `${alertStanding(alert).toUpperCase()}: ${title}` : title;
+
+/** A title that says so when its event is off or has moved. */
+export const markedTitle = ({ title, cancelled, previousEventStart }: Post): string =>
+  cancelled ? `Cancelled: ${title}` : previousEventStart ? `Moved: ${title}` : title;
 
 /**
  * An alert's present state as plain text, for mail, radio, SMS and sharing. Once it has ended, its

@@ -1,5 +1,5 @@
 import { type Page, UNREAD_WINDOW } from "@tribal-news/contract";
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import { type Account, type Reader, readerKeys } from "../audience";
 import { PAGE_LIMIT, type Position, toPage } from "../db/paging";
 import type { Db, Tables } from "../db/schema";
@@ -21,7 +21,7 @@ function newestFor(db: Db, reader: Reader, span: Span): SelectQueryBuilder<Table
   const isVisible = db
     .selectFrom("notifications")
     .select("notifications.id")
-    .where("notifications.id", "=", db.dynamic.ref("aimed.notificationId"))
+    .where("notifications.id", "=", sql.ref<string>("aimed.notificationId"))
     .where(targetVisibleTo(reader));
   const newest = db
     .selectFrom("notificationAudiences as aimed")

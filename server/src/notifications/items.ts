@@ -3,6 +3,7 @@ import {
   alertStanding,
   type AlertState,
   type InboxItem,
+  markedTitle,
   plainText,
   type Post,
   toIso,
@@ -33,9 +34,8 @@ function alertWords(
   };
 }
 
-function postWords({ title, body, cancelled, previousEventStart }: Post): Words {
-  const prefix = cancelled ? "Cancelled: " : previousEventStart ? "Moved: " : "";
-  return { title: prefix + title, body: plainText(body, EXCERPT_LENGTH), alert: null };
+function postWords(post: Post): Words {
+  return { title: markedTitle(post), body: plainText(post.body, EXCERPT_LENGTH), alert: null };
 }
 
 /**
