@@ -1,5 +1,6 @@
-import { idSchema } from "./common";
-import { line } from "./text";
+import { idSchema, pageQuerySchema } from "./common";
+import { MAX_GROUPS } from "./groups";
+import { line, prose, visibleLength } from "./text";
 import { topicSchema } from "./topics";
 import { z } from "./zod";
 
@@ -8,6 +9,39 @@ export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
 export const personNameSchema = line(100, "Enter a name.");
+
+export const isStaffRole = (role: Role): boolean => role === "staff" || role === "admin";
+
+const EMAIL_MESSAGE = "Enter an e-mail address, like name@example.org.";
+
+export const emailSchema = z
+  .string(EMAIL_MESSAGE)
+  // Copying an address from a contact card or a message brings invisible marks along.
+  .overwrite((email) =>
+    email
+      .replace(/[\u200b-\u200f\u202a-\u202e]/g, "")
+      .trim()
+      .toLowerCase(),
+  )
+  .max(254, { error: EMAIL_MESSAGE, abort: true })
+  .regex(z.regexes.email, EMAIL_MESSAGE);
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 256;
+
+export const newPasswordSchema = prose(MAX_PASSWORD_LENGTH, "Choose a password.").refine(
+  (password) => visibleLength(password.slice(0, 1000)) >= MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+);
+const passwordSchema = prose(MAX_PASSWORD_LENGTH, "Enter your password.");
+
+export const CODE_LENGTH = 6;
+const CODE_MESSAGE = "Enter the six digits from the e-mail.";
+
+const codeSchema = z
+  .string(CODE_MESSAGE)
+  .overwrite((code) => code.normalize("NFKC").replace(/[\s-]/g, ""))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE);
 
 export const userSchema = z.object({
   id: idSchema,
@@ -29,3 +63,53 @@ export const sessionSchema = z.object({
   user: userSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const addressSchema = z.object({ email: emailSchema });
+export type Address = z.infer<typeof addressSchema>;
+
+export const registrationSchema = addressSchema.extend({
+  name: personNameSchema,
+  password: newPasswordSchema,
+});
+export type Registration = z.infer<typeof registrationSchema>;
+
+export const credentialsSchema = addressSchema.extend({ password: passwordSchema });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const verificationSchema = credentialsSchema.extend({ code: codeSchema });
+export type Verification = z.infer<typeof verificationSchema>;
+
+export const passwordResetSchema = verificationSchema.extend({ password: newPasswordSchema });
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
+export const refreshTokenSchema = z.object({ refreshToken: z.string() });
+
+export const profileChangeSchema = z.object({
+  name: personNameSchema.optional(),
+  /** Topics left out keep their setting. `emergency` stays on whatever is sent. */
+  topicPrefs: z.partialRecord(topicSchema, z.boolean()).optional(),
+});
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const accountDeletionSchema = z.object({ password: passwordSchema });
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
+
+export const MAX_PUSH_TOKEN_LENGTH = 1000;
+export const pushTokenParamsSchema = z.object({
+  token: z
+    .string()
+    .max(MAX_PUSH_TOKEN_LENGTH)
+    .regex(/^[!-~]+$/),
+});
+
+export const peopleQuerySchema = pageQuerySchema.extend({
+  q: line(254).optional(),
+  role: roleSchema.optional(),
+});
+export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
+
+export const accessChangeSchema = z.object({
+  role: roleSchema.optional(),
+  groupIds: z.array(idSchema).max(MAX_GROUPS).optional(),
+});
+export type AccessChange = z.infer<typeof accessChangeSchema>;

@@ -1,4 +1,5 @@
 import { idSchema } from "./common";
+import { line } from "./text";
 import { z } from "./zod";
 
 /** The same on every server, so that roles can name Staff whatever the Nation renames it. */
@@ -16,3 +17,19 @@ export const groupSchema = z.object({
   memberCount: z.number(),
 });
 export type Group = z.infer<typeof groupSchema>;
+
+/** Few enough that the list comes whole, as every audience picker needs it. */
+export const MAX_GROUPS = 200;
+
+export const groupInputSchema = z.object({
+  name: line(60, "Give the group a name."),
+  description: line(300).optional(),
+});
+export type GroupInput = z.infer<typeof groupInputSchema>;
+
+export const groupChangeSchema = groupInputSchema.partial();
+export type GroupChange = z.infer<typeof groupChangeSchema>;
+
+export const newMembersSchema = z.object({
+  userIds: z.array(idSchema).min(1, "Choose at least one person.").max(500),
+});

@@ -1,5 +1,6 @@
 import type { AddressInfo } from "node:net";
 import compress from "@fastify/compress";
+import { MAX_PUSH_TOKEN_LENGTH } from "@tribal-news/contract";
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
 import { type AccessTokens, createAccessTokens } from "./accounts/accessTokens";
@@ -79,6 +80,7 @@ export async function buildApp({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
+    routerOptions: { maxParamLength: MAX_PUSH_TOKEN_LENGTH },
   });
   const secret = await loadSecret(settings.dataDir);
   app.decorate("settings", settings);

@@ -19,3 +19,13 @@ export const UTC: Zone = { name: "UTC", untils: [], offsets: [0] };
 export function machineZone(): Zone {
   return findZone(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? UTC;
 }
+
+// The zone data lists these under Canada too, as their clocks agree with places there.
+const ABROAD = ["America/Panama", "America/Phoenix", "America/Puerto_Rico"];
+
+/** Every zone that some country uses, Canada's first. */
+export function zoneNames(): string[] {
+  const everywhere = moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
+  const canadian = moment.tz.zonesForCountry("CA").filter((name) => !ABROAD.includes(name));
+  return [...new Set([...canadian, ...everywhere.sort(), UTC.name])];
+}

@@ -1,4 +1,4 @@
-import { idSchema, type Page, PAGE_SIZE } from "@tribal-news/contract";
+import { idSchema, type Page, PAGE_SIZE, type z } from "@tribal-news/contract";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { invalid } from "../http/refusal";
 
@@ -8,10 +8,13 @@ export interface Position {
   id: string;
 }
 
-export function readCursor(cursor: string | undefined): Position | null {
+export function readCursor(
+  cursor: string | undefined,
+  idFormat: z.ZodType<string> = idSchema,
+): Position | null {
   if (!cursor) return null;
   const [, at, id] = /^(-?\d{1,16})_(.+)$/.exec(cursor) ?? [];
-  const { data: validId } = idSchema.safeParse(id);
+  const { data: validId } = idFormat.safeParse(id);
   if (!validId) throw invalid({ cursor: "This is not a cursor that the server gave." });
   return { at: Number(at), id: validId };
 }

@@ -25,6 +25,19 @@ export const createAccountTables: MigrationStep = async (db, text) => {
     .addColumn("role", text, required)
     .addColumn("mutedTopics", text, required)
     .addColumn("createdAt", "bigint", required)
+    .addColumn("hasGroup", "integer", (column) => column.notNull().defaultTo(0))
+    .addColumn("sortKey", text, (column) => column.notNull().defaultTo(""))
+    .addColumn("searchText", text, (column) => column.notNull().defaultTo(""))
+    .execute();
+  await db.schema
+    .createIndex("usersInOrder")
+    .on("users")
+    .columns(["hasGroup", "sortKey"])
+    .execute();
+  await db.schema
+    .createIndex("usersByRole")
+    .on("users")
+    .columns(["role", "hasGroup", "sortKey"])
     .execute();
 
   await db.schema
@@ -32,6 +45,7 @@ export const createAccountTables: MigrationStep = async (db, text) => {
     .addColumn("id", text, primary)
     .addColumn("name", text, required)
     .addColumn("description", text, required)
+    .addColumn("memberCount", "integer", (column) => column.notNull().defaultTo(0))
     .execute();
   await db
     .insertInto("groups")
@@ -59,6 +73,7 @@ export const createAccountTables: MigrationStep = async (db, text) => {
     .addColumn("id", text, primary)
     .addColumn("userId", text, belongsTo("users.id"))
     .addColumn("tokenHash", text, (column) => column.notNull().unique())
+    .addColumn("previousTokenHash", text, (column) => column.unique())
     .addColumn("expiresAt", "bigint", required)
     .execute();
   await db.schema.createIndex("sessionsByUser").on("sessions").column("userId").execute();
@@ -67,8 +82,38 @@ export const createAccountTables: MigrationStep = async (db, text) => {
     .createTable("pushTokens")
     .addColumn("token", text, primary)
     .addColumn("userId", text, belongsTo("users.id"))
+    .addColumn("sessionId", text, belongsTo("sessions.id"))
     .execute();
+  await db.schema.createIndex("pushTokensBySession").on("pushTokens").column("sessionId").execute();
   await db.schema.createIndex("pushTokensByUser").on("pushTokens").column("userId").execute();
+
+  await db.schema
+    .createTable("codes")
+    .addColumn("id", text, primary)
+    .addColumn("email", text, required)
+    .addColumn("purpose", text, required)
+    .addColumn("name", text)
+    .addColumn("passwordHash", text)
+    .addColumn("seed", text, required)
+    .addColumn("wrongTries", "integer", required)
+    .addColumn("issuedAt", "bigint", required)
+    .addColumn("mailAt", "bigint")
+    .execute();
+  await db.schema.createIndex("codesByEmail").on("codes").column("email").execute();
+  await db.schema.createIndex("codesToMail").on("codes").column("mailAt").execute();
+
+  await db.schema
+    .createTable("attempts")
+    .addColumn("id", text, primary)
+    .addColumn("kind", text, required)
+    .addColumn("emailHash", text, required)
+    .addColumn("at", "bigint", required)
+    .execute();
+  await db.schema
+    .createIndex("attemptsByEmail")
+    .on("attempts")
+    .columns(["emailHash", "kind", "at"])
+    .execute();
 
   await db.schema
     .createTable("idempotencyKeys")
