@@ -15,7 +15,7 @@ const EXCERPT_LENGTH = 140;
 function card(post: Post, zone: Zone): Part {
   return markup`<article class="card">${pillsOf(post, zone)}
     <h2><a href="${pathOf(post)}">${post.title}</a></h2>
-    ${factsOf(post, zone).map((fact) => markup`<p><b>${fact}</b></p>`)}
+    <div class="facts">${factsOf(post, zone).map((fact) => markup`<p>${fact}</p>`)}</div>
     <p>${post.alert ? alertAdvice(post.alert) : plainText(post.body, EXCERPT_LENGTH)}</p>
     <p class="quiet">${post.publishAt && spokenDay(post.publishAt, zone)}</p></article>`;
 }

@@ -15,8 +15,9 @@ export interface PageContent {
   description: string;
   url: string;
   picture?: Picture;
-  /** Shown above everything else. */
+  /** Shown above everything else, unless the page is itself that of the most urgent alert. */
   alerts: Post[];
+  isUrgent?: boolean;
   main: Part;
 }
 
@@ -47,7 +48,7 @@ function linkPreview({ name, publicUrl }: Community, page: PageContent): Markup 
     title,
     description,
     url,
-    image: picture && `${publicUrl}/media/${picture.key}?width=1080`,
+    image: picture && `${publicUrl}/media/${picture.key}?width=960`,
     "image:alt": picture?.alt,
   };
   return markup`<meta name="description" content="${description}">
@@ -59,7 +60,10 @@ function linkPreview({ name, publicUrl }: Community, page: PageContent): Markup 
 }
 
 export function layOut(community: Community, page: PageContent): string {
-  const { name, logoKey, phone, zoneRules } = community;
+  const { name, logoKey, phone, publicUrl, zoneRules } = community;
+  const main = markup`<main>${page.main}</main>`;
+  const alerts =
+    page.alerts.length > 0 && markup`<nav aria-label="Alerts">${page.alerts.map(alertLink)}</nav>`;
   return markup`<!doctype html>
     <html lang="en"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width,initial-scale=1">
@@ -71,10 +75,9 @@ export function layOut(community: Community, page: PageContent): string {
     <style>${new Markup(STYLE)}</style></head>
     <body><header><div class="column"><a href="/public">
     ${logoKey && markup`<img src="/media/${logoKey}?width=160" alt="">`}${name}</a></div></header>
-    ${page.alerts.length > 0 && markup`<nav aria-label="Alerts">${page.alerts.map(alertLink)}</nav>`}
-    <main>${page.main}</main>
+    ${page.isUrgent ? [main, alerts] : [alerts, main]}
     <footer><div class="column">
-    <p class="poster">${phone && markup`Band office: ${phone}<br>`}Latest: ${page.url}</p>
+    <p class="poster">${phone && markup`Band office: ${phone}<br>`}Latest news: ${publicUrl}/public</p>
     <p class="quiet">This copy is from ${spokenTime(Date.now(), zoneRules)}.</p>
     <p class="screen"><a href="/public">All news</a> <a href="/public/events.ics">Events calendar</a>
     <a href="/public/alerts.atom">Alert feed</a></p>

@@ -18,8 +18,8 @@ import { factsOf, pillsOf, spokenDay } from "./postFacts";
 
 const PREVIEW_LENGTH = 200;
 
-const picture = ({ key, alt, width, height }: Picture): Part =>
-  markup`<p><img src="/media/${key}?width=720" alt="${alt}" width="${width}" height="${height}" loading="lazy"></p>`;
+const picture = ({ key, alt, width, height }: Picture, index: number): Part =>
+  markup`<p><img src="/media/${key}?width=960" alt="${alt}" width="${width}" height="${height}" loading="${index === 0 ? "eager" : "lazy"}"></p>`;
 
 function postedLine({ publishAt, editedAt }: Post, zone: Zone): Part {
   return markup`<p class="quiet">${publishAt && `Posted ${spokenDay(publishAt, zone)}`}${
@@ -66,7 +66,7 @@ function ordinaryMain(post: Post, community: Community): Part {
   const facts = factsOf(post, zone).map((fact) => markup`<p>${fact}</p>`);
   return markup`<div class="column"><p>${pillsOf(post, zone)}</p><h1>${post.title}</h1>
     ${postedLine(post, zone)}
-    ${facts.length > 0 && markup`<div class="card">${facts}</div>`}
+    ${facts.length > 0 && markup`<div class="card facts">${facts}</div>`}
     ${content(post, community)}</div>`;
 }
 
@@ -79,6 +79,7 @@ export function postPage(post: Post, alerts: Post[], community: Community): stri
     url: publicPostUrl(community.publicUrl, post.id),
     picture: post.images[0],
     alerts: alerts.filter((other) => other.id !== post.id && !other.alert?.ending),
+    isUrgent: alerts[0]?.id === post.id,
     main: alert ? alertMain(post, alert, community) : ordinaryMain(post, community),
   });
 }

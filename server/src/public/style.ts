@@ -25,6 +25,7 @@ a.band{border-bottom:1px solid #FFF}a.band b{display:block;text-decoration:under
 .card{margin:1rem 0;padding:16px;background:#FFF;border:1px solid #E5E7EB;border-radius:12px;box-shadow:0 1px 3px #0000000F}
 .card h2{margin:.5rem 0}.card h2 a{color:inherit}
 .advice{border:2px solid var(--tone);font-size:1.25rem}.advice h2{margin-top:0;font-size:1.0625rem}
+.facts p:first-child{font-weight:700}
 .typed{white-space:pre-line}
 .pill{display:inline-block;margin-right:8px;padding:0 10px;border:1px solid;border-radius:1rem;color:var(--tone);font-size:.875rem;font-weight:700}
 .quiet{color:#4B5563;font-size:.9375rem}
@@ -37,8 +38,8 @@ footer{border-top:1px solid #E5E7EB}footer a{display:inline-block;padding:11px 1
 .poster{display:none}
 @page{margin:15mm}
 @media print{
-body{background:none;color:#000;font-size:14pt}
-nav,.actions,.screen{display:none}
+body{background:none;color:#000;font-size:13pt;line-height:1.3}
+nav,.actions,.screen,.timeline li+li{display:none}
 .poster{display:block;font-weight:700}
 .column{max-width:none;padding:0}
 header,.band{background:none;color:#000}header a,a,.quiet{color:#000;text-decoration:none}
