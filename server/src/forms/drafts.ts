@@ -9,7 +9,6 @@ import {
   toIso,
 } from "@tribal-news/contract";
 import type { Account } from "../audience";
-import { announce } from "../db/changes";
 import type { Db, Tables, Tx } from "../db/schema";
 import { conflict } from "../http/refusal";
 import { type Holder, holdFiles, releaseFiles } from "../media/holds";
@@ -102,7 +101,6 @@ export async function saveDraft(
     holder,
     attachments.map(({ key }) => key),
   );
-  announce(tx, { type: "form", id: form.id, audience: [account.id] });
   return toDraft(tx, account.id, form, { ...columns, answers });
 }
 
@@ -114,7 +112,5 @@ export async function clearDraft(tx: Tx, userId: string, formId: string): Promis
     .where("formId", "=", formId)
     .returning("id")
     .executeTakeFirst();
-  if (!cleared) return;
-  await releaseFiles(tx, { type: "draft", id: cleared.id });
-  announce(tx, { type: "form", id: formId, audience: [userId] });
+  if (cleared) await releaseFiles(tx, { type: "draft", id: cleared.id });
 }
