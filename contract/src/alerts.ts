@@ -14,6 +14,11 @@ export type AlertEnding = z.infer<typeof alertEndingSchema>;
 /** How long an ended alert stays in the strip before it joins the list. */
 export const ENDED_ALERT_LINGERS = DAY;
 
+/** The update that ends an alert is taken even past this. */
+export const MAX_ALERT_UPDATES = 500;
+
+export const EMERGENCY_NEVER_EXPIRES = "An emergency stays in effect until you end it.";
+
 export const titleSchema = line(120, "Enter a title.");
 const instructionsSchema = prose(1000, "Say what people should do.");
 const areaSchema = line(200);

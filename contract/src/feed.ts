@@ -1,12 +1,15 @@
-import { pageOf, pageQuerySchema } from "./common";
-import { categorySchema, postSchema } from "./posts";
+import { idSchema, pageOf, pageQuerySchema } from "./common";
+import { blankAsUnset, categorySchema, postSchema } from "./posts";
 import { z } from "./zod";
 
 export const CAROUSEL_SIZE = 5;
 
+/** Each view belongs to one chip. */
+export const VIEW_CATEGORIES = { upcoming: "event", open: "job" } as const;
+
 export const feedQuerySchema = pageQuerySchema.extend({
-  category: categorySchema.optional(),
-  view: z.enum(["upcoming", "open"]).optional(),
+  category: blankAsUnset(categorySchema),
+  view: blankAsUnset(z.enum(["upcoming", "open"])),
   q: z.string().max(200).optional(),
 });
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
@@ -17,3 +20,12 @@ export const feedPageSchema = pageOf(postSchema).extend({
   featured: z.array(postSchema),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
+
+/** The most posts that one account can keep in Favourites. */
+export const MAX_LIKES = 2000;
+export const MAX_IDS_TO_CHECK = 500;
+
+export const postIdsSchema = z.object({ ids: z.array(idSchema) });
+export type PostIds = z.infer<typeof postIdsSchema>;
+
+export const postIdsInputSchema = z.object({ ids: z.array(idSchema).max(MAX_IDS_TO_CHECK) });

@@ -14,6 +14,7 @@ export * from "./notifications";
 export * from "./posts";
 export * from "./postTimes";
 export * from "./requests";
+export * from "./search";
 export * from "./text";
 export * from "./tickets";
 export * from "./time";

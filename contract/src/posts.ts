@@ -1,5 +1,5 @@
-import { alertInputSchema, alertSchema, titleSchema } from "./alerts";
-import { audienceSchema, daySchema, idSchema, instantSchema } from "./common";
+import { alertInputSchema, alertSchema, EMERGENCY_NEVER_EXPIRES, titleSchema } from "./alerts";
+import { audienceSchema, daySchema, idSchema, instantSchema, pageQuerySchema } from "./common";
 import { mediaKeySchema, pictureSchema, storedFileSchema } from "./media";
 import { line, prose } from "./text";
 import { type Topic, topicSchema } from "./topics";
@@ -107,7 +107,7 @@ export const postInputSchema = writablePost.superRefine((post, context) => {
     refuse("topic", "For an emergency, send an alert.");
   }
   if (alert?.severity === "emergency" && alert.expiresAt) {
-    refuse("alert.expiresAt", "An emergency stays in effect until you end it.");
+    refuse("alert.expiresAt", EMERGENCY_NEVER_EXPIRES);
   }
 });
 
@@ -117,3 +117,26 @@ export const postChangesSchema = writablePost.partial().extend({
   notifyAgain: z.boolean().optional(),
 });
 export type PostChanges = z.infer<typeof postChangesSchema>;
+
+/** A choice in a query string, where `?category=` means that none was made. */
+export function blankAsUnset<Choice extends z.ZodType>(
+  choice: Choice,
+): z.ZodOptional<z.ZodType<z.output<Choice> | undefined>> {
+  return z.preprocess((value) => (value === "" ? undefined : value), choice.optional()).optional();
+}
+
+/** Here `published` means live, and `scheduled` published for a time that is still to come. */
+export const consolePostsQuerySchema = pageQuerySchema.extend({
+  status: blankAsUnset(z.enum([...postStatusSchema.options, "scheduled"])),
+  kind: blankAsUnset(postKindSchema),
+});
+export type ConsolePostsQuery = z.infer<typeof consolePostsQuerySchema>;
+
+export const reachInputSchema = z.object({ audienceGroupIds: audienceSchema });
+
+export const reachSchema = z.object({
+  accounts: z.number(),
+  accountsLeftOut: z.number(),
+  currentPin: z.object({ id: idSchema, title: z.string() }).nullable(),
+});
+export type Reach = z.infer<typeof reachSchema>;

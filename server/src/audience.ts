@@ -1,5 +1,5 @@
 import type { Role } from "@tribal-news/contract";
-import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
+import type { AliasableExpression, ExpressionBuilder, SqlBool } from "kysely";
 import type { Db, Tables } from "./db/schema";
 import { invalid } from "./http/refusal";
 
@@ -41,7 +41,7 @@ export function readerKeys(reader: Reader): string[] {
 export function postVisibleTo(
   reader: Reader,
   now: number = Date.now(),
-): (eb: ExpressionBuilder<Tables, "posts">) => Expression<SqlBool> {
+): (eb: ExpressionBuilder<Tables, "posts">) => AliasableExpression<SqlBool> {
   return (eb) =>
     eb.and([
       eb("posts.status", "=", "published"),

@@ -1,0 +1,94 @@
+import {
+  DEFAULT_TOPICS,
+  fieldMessages,
+  type FileType,
+  type Post,
+  type PostChanges,
+  type PostInput,
+  postInputSchema,
+} from "@tribal-news/contract";
+import { type Account, checkGroupsExist } from "../audience";
+import { loadCommunity } from "../community/queries";
+import type { Tx } from "../db/schema";
+import type { PostRow } from "../db/tables/posts";
+import { invalid } from "../http/refusal";
+import { type Attachment, holdFiles, releaseFiles } from "../media/holds";
+import { composeRow } from "./compose";
+import { loadPost, loadStoredPost } from "./queries";
+import { savePost, type Saving } from "./save";
+import { catchUp } from "./schedule";
+import { imagesOf } from "./stored";
+
+const IMAGE_TYPES: FileType[] = ["image/jpeg", "image/png", "image/webp"];
+const DOCUMENT_TYPES: FileType[] = ["application/pdf", "image/jpeg"];
+
+async function attachFiles(tx: Tx, account: Account, row: PostRow): Promise<void> {
+  const attachments = imagesOf(row).map(({ key }): Attachment => ({
+    key,
+    field: "imageKeys",
+    accepts: IMAGE_TYPES,
+  }));
+  if (row.documentKey) {
+    attachments.push({ key: row.documentKey, field: "documentKey", accepts: DOCUMENT_TYPES });
+  }
+  const holder = { type: "post", id: row.id } as const;
+  const keys = attachments.map(({ key }) => key);
+  await holdFiles(tx, account, holder, attachments);
+  await releaseFiles(tx, holder, keys);
+}
+
+async function checkFormExists(tx: Tx, formId: string): Promise<void> {
+  await tx
+    .selectFrom("forms")
+    .select("id")
+    .where("id", "=", formId)
+    .executeTakeFirstOrThrow(() => invalid({ formId: "This form does not exist. Choose again." }));
+}
+
+async function writePost(
+  tx: Tx,
+  account: Account,
+  input: PostInput,
+  saving: Saving,
+): Promise<Post> {
+  const before = saving.before?.row;
+  const { zoneRules: zone } = await loadCommunity(tx);
+  const authorId = before ? before.authorId : account.id;
+  const row = composeRow(input, { now: saving.now, zone, before, authorId });
+  await checkGroupsExist(tx, input.audienceGroupIds);
+  if (row.formId) await checkFormExists(tx, row.formId);
+  await attachFiles(tx, account, row);
+  return savePost(tx, { row, audienceGroupIds: input.audienceGroupIds }, saving);
+}
+
+export async function createPost(tx: Tx, account: Account, input: PostInput): Promise<Post> {
+  const now = Date.now();
+  await catchUp(tx, now);
+  return writePost(tx, account, input, { now });
+}
+
+function layOver(post: Post, changes: PostChanges): PostInput {
+  const { category = post.category, kind = post.kind } = changes;
+  const hasOwnTopic = post.kind !== "alert" && post.topic !== DEFAULT_TOPICS[post.category];
+  const { data, error } = postInputSchema.safeParse({
+    ...post,
+    topic: hasOwnTopic ? post.topic : DEFAULT_TOPICS[category],
+    alert: kind === "alert" ? post.alert : null,
+    ...changes,
+  });
+  if (error) throw invalid(fieldMessages(error.issues));
+  return data;
+}
+
+export async function changePost(
+  tx: Tx,
+  account: Account,
+  id: string,
+  changes: PostChanges,
+): Promise<Post> {
+  const now = Date.now();
+  await catchUp(tx, now);
+  const input = layOver(await loadPost(tx, id), changes);
+  const before = await loadStoredPost(tx, id);
+  return writePost(tx, account, input, { now, before, notifyAgain: changes.notifyAgain });
+}
