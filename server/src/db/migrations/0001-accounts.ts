@@ -25,7 +25,7 @@ export const createAccountTables: MigrationStep = async (db, text) => {
     .addColumn("role", text, required)
     .addColumn("mutedTopics", text, required)
     .addColumn("createdAt", "bigint", required)
-    .addColumn("hasGroup", "integer", (column) => column.notNull().defaultTo(0))
+    .addColumn("hasGroup", "bigint", (column) => column.notNull().defaultTo(0))
     .addColumn("sortKey", text, (column) => column.notNull().defaultTo(""))
     .addColumn("searchText", text, (column) => column.notNull().defaultTo(""))
     .execute();
