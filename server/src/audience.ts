@@ -1,5 +1,5 @@
 import type { Role } from "@tribal-news/contract";
-import type { AliasableExpression, ExpressionBuilder, SqlBool } from "kysely";
+import { type AliasableExpression, type ExpressionBuilder, sql, type SqlBool } from "kysely";
 import type { Db, Tables } from "./db/schema";
 import { invalid } from "./http/refusal";
 
@@ -44,7 +44,8 @@ export function postVisibleTo(
 ): (eb: ExpressionBuilder<Tables, "posts">) => AliasableExpression<SqlBool> {
   return (eb) =>
     eb.and([
-      eb("posts.status", "=", "published"),
+      // Hidden from the planner: SQLite would walk the console's status index, which holds every post.
+      eb(sql<string>`posts.status || ''`, "=", "published"),
       eb("posts.publishAt", "<=", now),
       eb.exists(
         eb
