@@ -1,6 +1,6 @@
 import type { AddressInfo } from "node:net";
 import compress from "@fastify/compress";
-import { MAX_PUSH_TOKEN_LENGTH } from "@tribal-news/contract";
+import { MINUTE } from "@tribal-news/contract";
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
 import { type AccessTokens, createAccessTokens } from "./accounts/accessTokens";
@@ -13,10 +13,12 @@ import { formRoutes } from "./forms/routes";
 import { groupRoutes } from "./groups/routes";
 import { guardRoutes } from "./http/access";
 import { describeRoutes } from "./http/description";
-import { answerErrors } from "./http/errors";
+import { answerErrors, sendProblem } from "./http/errors";
 import { setDefaultHeaders } from "./http/headers";
 import { healthRoutes } from "./http/health";
-import { webAppRoutes } from "./http/webApp";
+import { CONNECTION_LIMITS, isNearestProxy, limitWrites } from "./http/limits";
+import { webAppRoutes, type WebBuild } from "./http/webApp";
+import { clearOldKeys } from "./http/writeOnce";
 import { Jobs } from "./jobs";
 import { likeRoutes } from "./likes/routes";
 import { liveRoutes } from "./live/routes";
@@ -61,11 +63,9 @@ const SUBJECTS = [
   ticketRoutes,
 ];
 
-export interface AppOptions {
+export interface AppOptions extends Partial<WebBuild> {
   settings: Settings;
   store: Store;
-  /** The web build to serve under `/app/`. */
-  webDir?: string;
   logger?: FastifyServerOptions["logger"];
 }
 
@@ -74,13 +74,17 @@ export async function buildApp({
   settings,
   store,
   webDir,
+  sentryDsn,
   logger,
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: settings.trustProxy,
-    routerOptions: { maxParamLength: MAX_PUSH_TOKEN_LENGTH },
+    trustProxy: settings.trustProxy && isNearestProxy,
+    frameworkErrors: sendProblem,
+    // The store stays open until the last reply, so a request that arrives while closing is served.
+    return503OnClosing: false,
+    ...CONNECTION_LIMITS,
   });
   const secret = await loadSecret(settings.dataDir);
   app.decorate("settings", settings);
@@ -94,14 +98,16 @@ export async function buildApp({
     return settings.publicUrl ?? `http://${host}:${port}`;
   });
   app.addHook("preClose", () => app.jobs.stop());
+  app.jobs.every(60 * MINUTE, "clear old idempotency keys", () => clearOldKeys(store));
 
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
   setDefaultHeaders(app);
   guardRoutes(app);
+  await limitWrites(app);
   await app.register(compress, { globalDecompression: false });
   await describeRoutes(app);
   for (const routes of SUBJECTS) app.register(routes);
-  if (webDir) app.register(webAppRoutes, { webDir });
+  if (webDir) app.register(webAppRoutes, { webDir, sentryDsn });
   return app;
 }

@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from "fastify";
+import { forLog } from "./logging";
 
 interface Job {
   name: string;
@@ -46,7 +47,7 @@ export class Jobs {
       .work()
       .then(
         () => {},
-        (error: Error) => this.log.error({ job: job.name, stack: error.stack }, "job failed"),
+        (error: Error) => this.log.error({ job: job.name, ...forLog(error) }, "job failed"),
       )
       .finally(() => (job.running = undefined)));
   }

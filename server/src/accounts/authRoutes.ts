@@ -1,4 +1,3 @@
-import rateLimit from "@fastify/rate-limit";
 import {
   addressSchema,
   credentialsSchema,
@@ -12,7 +11,6 @@ import {
   setupSchema,
   verificationSchema,
 } from "@tribal-news/contract";
-import { tooMany } from "../http/refusal";
 import type { Routes } from "../http/routes";
 import { checkLimit } from "./attempts";
 import { issueRegistrationCode, issueResetCode, reissueCode } from "./codes";
@@ -32,11 +30,6 @@ const DONE = { 200: doneSchema };
 export const authRoutes: Routes = async (app) => {
   const { store } = app;
   const courier = startCourier(app);
-  await app.register(rateLimit, {
-    global: false,
-    errorResponseBuilder: () =>
-      tooMany("Too many tries from this network. Wait ten minutes and try again."),
-  });
 
   app.post(
     "/auth/register",

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { MINUTE, SECOND } from "@tribal-news/contract";
 import type { FastifyInstance } from "fastify";
+import { forLog } from "../logging";
 import { loadCommunity } from "../community/queries";
 import type { Db } from "../db/schema";
 import { createMailer, type Letter } from "../mail/mailer";
@@ -71,7 +72,7 @@ export function startCourier(app: FastifyInstance): Courier {
 
   function dispatch(id: string): Promise<void> {
     const delivery: Promise<void> = deliver(id)
-      .catch((error: Error) => app.log.error({ stack: error.stack }, "a code could not be mailed"))
+      .catch((error: Error) => app.log.error(forLog(error), "a code could not be mailed"))
       .finally(() => underWay.delete(delivery));
     underWay.add(delivery);
     return delivery;

@@ -1,11 +1,27 @@
+import { SECOND } from "@tribal-news/contract";
 import { type Dialect, PostgresDialect } from "kysely";
 import pg from "pg";
+
+export function connectionOptions(connectionString: string): pg.ClientConfig {
+  return {
+    connectionString,
+    application_name: "tribal-news",
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  };
+}
 
 export function postgresDialect(connectionString: string): Dialect {
   const types = new pg.TypeOverrides();
   // Times and counts are bigint, and all fit a double.
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  const pool = new pg.Pool({
+    ...connectionOptions(connectionString),
+    types,
+    // A server that loses power in the middle of a write must not keep the others from writing.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+  });
   // A dropped connection fails the query that uses it; unheard, its event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));

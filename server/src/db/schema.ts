@@ -12,3 +12,9 @@ export interface Tables
 export type Db = Kysely<Tables>;
 /** The transaction given by `store.write`. A function that writes takes this. */
 export type Tx = Transaction<Tables>;
+
+export type Engine = "sqlite" | "postgres";
+
+/** For migrations and backups, which work on the tables of any release. */
+export type AnyDb = Kysely<Record<string, Record<string, unknown>>>;
+export const untyped = (db: Db): AnyDb => db as unknown as AnyDb;

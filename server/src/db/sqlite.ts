@@ -7,6 +7,7 @@ import {
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  type TransactionSettings,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 
@@ -30,8 +31,12 @@ class QueuedSqliteDriver extends SqliteDriver {
   }
 
   // A plain BEGIN fails at once, without waiting, when another process writes first.
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const begin = settings?.accessMode === "read only" ? "begin" : "begin immediate";
+    await connection.executeQuery(CompiledQuery.raw(begin));
   }
 }
 
@@ -40,6 +45,8 @@ export function sqliteDialect(path: string): Dialect {
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
+  // What a deleted account held is overwritten, not left in the file's free pages.
+  database.pragma("secure_delete = ON");
   const statements = new LRUCache<string, Database.Statement>({
     max: 500,
     memoMethod: (sql) => database.prepare(sql),

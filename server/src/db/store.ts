@@ -6,10 +6,9 @@ import type { Settings } from "../settings";
 import { announcedIn, type Change } from "./changes";
 import { migrate } from "./migrate";
 import { postgresDialect } from "./postgres";
-import type { Db, Tables, Tx } from "./schema";
+import { ChangeRelay } from "./relay";
+import { type Db, type Engine, type Tables, type Tx, untyped } from "./schema";
 import { sqliteDialect } from "./sqlite";
-
-export type Engine = "sqlite" | "postgres";
 
 export interface Store {
   engine: Engine;
@@ -17,32 +16,67 @@ export interface Store {
   db: Db;
   /** Runs `work` in a transaction. Writes take turns on both engines, so check-then-write is safe. */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** What this server and, on PostgreSQL, every other has committed. */
   changes: EventEmitter<{ change: [Change] }>;
   close(): Promise<void>;
 }
 
+export type StoreLocation = Pick<Settings, "dataDir" | "databaseUrl">;
+
 const WRITE_LOCK = 1;
 
-export async function openStore(
-  { dataDir, databaseUrl }: Pick<Settings, "dataDir" | "databaseUrl">,
-  sqlitePath: string = join(dataDir, "community.sqlite"),
+export const sqlitePathIn = (dataDir: string): string => join(dataDir, "community.sqlite");
+
+/** Connects to the store as it is, with no migration. */
+export async function connectStore(
+  { dataDir, databaseUrl }: StoreLocation,
+  sqlitePath: string = sqlitePathIn(dataDir),
 ): Promise<Store> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const changes: Store["changes"] = new EventEmitter();
+  const emit = (change: Change): void => void changes.emit("change", change);
+  const relay = databaseUrl ? new ChangeRelay(databaseUrl, emit) : null;
+  await relay?.start();
   const engine = databaseUrl ? "postgres" : "sqlite";
   const db = new Kysely<Tables>({
     dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqlitePath),
   });
-  await migrate(db, engine);
-  const changes: Store["changes"] = new EventEmitter();
 
-  async function write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  async function commit<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     const { result, announced } = await db.transaction().execute(async (tx) => {
       if (engine === "postgres") await sql`select pg_advisory_xact_lock(${WRITE_LOCK})`.execute(tx);
-      return { result: await work(tx), announced: announcedIn(tx) };
+      const outcome = { result: await work(tx), announced: announcedIn(tx) };
+      await relay?.send(tx, outcome.announced);
+      return outcome;
     });
-    for (const change of announced) changes.emit("change", change);
+    announced.forEach(emit);
     return result;
   }
 
-  return { engine, db, write, changes, close: () => db.destroy() };
+  // Writers wait here rather than at the lock, where they would hold the connections that readers need.
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  function write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const written = lastWrite.then(() => commit(work));
+    lastWrite = written.catch(() => {});
+    return written;
+  }
+
+  async function close(): Promise<void> {
+    await lastWrite;
+    await Promise.all([relay?.close(), db.destroy()]);
+  }
+
+  return { engine, db, write, changes, close };
+}
+
+/** Connects to the store, making it or bringing it up to this release first. */
+export async function openStore(location: StoreLocation, sqlitePath?: string): Promise<Store> {
+  const store = await connectStore(location, sqlitePath);
+  try {
+    await store.write((tx) => migrate(untyped(tx), store.engine));
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+  return store;
 }

@@ -1,13 +1,31 @@
 import { fieldMessages, type Problem, type z } from "@tribal-news/contract";
-import type { FastifyError, FastifyInstance } from "fastify";
-import { invalid, notFound, Refusal } from "./refusal";
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { isDatabaseUnreachable, isDiskFull } from "../db/faults";
+import { forLog } from "../logging";
+import { diskFull, invalid, notFound, Refusal, unavailable } from "./refusal";
 
-function toRefusal(error: FastifyError): Refusal | null {
+function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const status = error.statusCode ?? 500;
+  if (error.code === "FST_ERR_BAD_URL" || status === 404 || status === 414) return notFound();
   if (status === 413) return new Refusal(413, "too_large", "This is too large to send.");
   if (status === 400) return invalid({ body: error.message });
-  return status < 500 ? new Refusal(status, "refused", error.message) : null;
+  if (status < 500) return new Refusal(status, "refused", error.message);
+  if (isDiskFull(error)) return diskFull();
+  if (isDatabaseUnreachable(error)) return unavailable();
+  return new Refusal(500, "server_error", "Something went wrong on the server. Try again.");
+}
+
+export function sendProblem(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, fields } = toRefusal(error);
+  // The route's pattern, because its URL can hold a search or a token.
+  if (status >= 500) request.log.error({ route: request.routeOptions.url, ...forLog(error) }, code);
+  const problem: Problem = { code, message, fields };
+  reply.status(status).type("application/json").send(JSON.stringify(problem));
 }
 
 /** Checks input against the contract and gives every failure the one `Problem` shape. */
@@ -22,16 +40,5 @@ export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
-
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const refusal = toRefusal(error);
-    if (!refusal) {
-      // The route's pattern and the stack alone: URLs and driver errors can hold what people typed.
-      request.log.error({ route: request.routeOptions.url, stack: error.stack }, "request failed");
-    }
-    const { status, code, message, fields } =
-      refusal ?? new Refusal(500, "server_error", "Something went wrong on the server. Try again.");
-    const problem: Problem = { code, message, fields };
-    return reply.status(status).type("application/json").send(JSON.stringify(problem));
-  });
+  app.setErrorHandler(sendProblem);
 }

@@ -29,3 +29,13 @@ export function invalid(fields: Record<string, string>): Refusal {
 }
 
 export const tooMany = (message: string): Refusal => new Refusal(429, "too_many", message);
+
+export const unavailable = (): Refusal =>
+  new Refusal(503, "unavailable", "The server cannot reach its database. Try again in a moment.");
+
+export const diskFull = (): Refusal =>
+  new Refusal(
+    507,
+    "disk_full",
+    "The server's disk is full, so this was not saved. Tell the band office.",
+  );

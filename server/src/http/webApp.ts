@@ -5,7 +5,15 @@ import type { FastifyPluginAsync } from "fastify";
 
 const FINGERPRINTED = /^(_expo|assets)\//;
 
-export const webAppRoutes: FastifyPluginAsync<{ webDir: string }> = async (app, { webDir }) => {
+export interface WebBuild {
+  /** The web build to serve under `/app/`. */
+  webDir: string;
+  /** Where that build sends its crash reports, if anywhere. */
+  sentryDsn?: string;
+}
+
+export const webAppRoutes: FastifyPluginAsync<WebBuild> = async (app, { webDir, sentryDsn }) => {
+  const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -14,7 +22,7 @@ export const webAppRoutes: FastifyPluginAsync<{ webDir: string }> = async (app, 
         // React Native for Web writes its style sheet at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],
-        connectSrc: ["'self'", "data:", "blob:"],
+        connectSrc: ["'self'", "data:", "blob:", ...crashReports],
         frameSrc: ["'self'", "blob:"],
         baseUri: ["'none'"],
         formAction: ["'self'"],

@@ -1,10 +1,14 @@
 import { createHash } from "node:crypto";
+import { DAY } from "@tribal-news/contract";
 import type { FastifyRequest } from "fastify";
 import type { Tx } from "../db/schema";
+import type { Store } from "../db/store";
 import { accountOf } from "./access";
 import { conflict, invalid } from "./refusal";
 
 const MAX_KEY_LENGTH = 200;
+// As long as a sign-in can lie unused, and so as long as a phone can hold a write to repeat.
+const KEY_LIFETIME = 90 * DAY;
 
 /**
  * `store.write` for a POST that stores a record. The `Idempotency-Key` and the reply are saved in the
@@ -44,4 +48,13 @@ export async function writeOnce<Reply>(
       .execute();
     return reply;
   });
+}
+
+export async function clearOldKeys(store: Store): Promise<void> {
+  await store.write((tx) =>
+    tx
+      .deleteFrom("idempotencyKeys")
+      .where("createdAt", "<", Date.now() - KEY_LIFETIME)
+      .execute(),
+  );
 }

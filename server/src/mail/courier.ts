@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { alertAsText, alertHeadline, type Community } from "@tribal-news/contract";
 import type { FastifyInstance } from "fastify";
+import { forLog } from "../logging";
 import { loadCommunity } from "../community/queries";
 import type { LetterState } from "../db/tables/notifications";
 import { addressBatch, nextMailingToAddress } from "./addressing";
@@ -36,7 +37,7 @@ export class Courier {
   start(): void {
     while (this.#lanes.size < MAIL_CONNECTIONS && !this.app.jobs.isStopping) {
       const lane = this.#runLane()
-        .catch((error: Error) => this.app.log.error({ stack: error.stack }, "alert mail failed"))
+        .catch((error: Error) => this.app.log.error(forLog(error), "alert mail failed"))
         .finally(() => this.#lanes.delete(lane));
       this.#lanes.add(lane);
     }

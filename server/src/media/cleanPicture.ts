@@ -1,6 +1,7 @@
 import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS } from "@tribal-news/contract";
 import sharp, { type Metadata, type OutputInfo, type Sharp } from "sharp";
-import { cutShort, isDiskFull, tooManyPixels } from "./refusals";
+import { isDiskFull } from "../db/faults";
+import { cutShort, tooManyPixels } from "./refusals";
 import { takingTurns } from "./turns";
 
 export interface PictureFacts {

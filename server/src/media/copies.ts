@@ -3,8 +3,8 @@ import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { PictureWidth } from "@tribal-news/contract";
 import sharp from "sharp";
+import { isDiskFull } from "../db/faults";
 import { copyPath, makeFolder, type MediaFolders } from "./folders";
-import { isDiskFull } from "./refusals";
 import { takingTurns } from "./turns";
 
 const MAX_BYTES: Record<PictureWidth, number> = {

@@ -39,17 +39,3 @@ export const heicRefused = (): Refusal =>
 
 export const cutShort = (what: string): Refusal =>
   invalid({ file: `This ${what} is cut short or damaged. Get a complete copy and try again.` });
-
-export const diskFull = (): Refusal =>
-  new Refusal(
-    507,
-    "disk_full",
-    "The server's disk is full, so this file was not saved. Tell the band office.",
-  );
-
-const DISK_FULL_CODES = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"];
-
-/** sharp's errors have no code, only the system's wording. */
-export function isDiskFull({ code = "", message }: NodeJS.ErrnoException): boolean {
-  return DISK_FULL_CODES.includes(code) || /no space left|quota exceeded/i.test(message);
-}

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import type { StoredFile } from "@tribal-news/contract";
 import type { FastifyRequest } from "fastify";
 import { accountOf } from "../http/access";
+import { diskFull } from "../http/refusal";
 import { writeOnce } from "../http/writeOnce";
 import { cleanPicture } from "./cleanPicture";
 import { fileNameFor } from "./fileName";
@@ -11,7 +12,7 @@ import { makeFolder, type MediaFolders, moveDurably } from "./folders";
 import { acceptedTypeOf } from "./inspect";
 import { checkQuota } from "./quota";
 import { receiveFile } from "./receive";
-import { diskFull, isDiskFull, MEGABYTE } from "./refusals";
+import { MEGABYTE } from "./refusals";
 import { settleUpload } from "./tidy";
 
 /** Uploads stop short of a full disk, so that the database can still take an alert. */
@@ -59,8 +60,6 @@ export async function storeUpload(
   const key = randomUUID();
   try {
     return await take(request, folders, key);
-  } catch (error) {
-    throw isDiskFull(error as Error) ? diskFull() : error;
   } finally {
     await settleUpload(request.server.store.db, folders, key);
   }

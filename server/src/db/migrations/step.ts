@@ -1,10 +1,8 @@
-import type { ColumnDefinitionBuilder, Expression, Kysely } from "kysely";
+import type { ColumnDefinitionBuilder, Expression } from "kysely";
+import type { AnyDb } from "../schema";
 
 /** `text` is the column type to use for every string. */
-export type MigrationStep = (
-  db: Kysely<Record<string, Record<string, unknown>>>,
-  text: Expression<unknown>,
-) => Promise<void>;
+export type MigrationStep = (db: AnyDb, text: Expression<unknown>) => Promise<void>;
 
 type Constraint = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
 
