@@ -29,7 +29,7 @@ export interface NewUser {
 const SORTED_NAME_BYTES = 40;
 
 /** The name with what the console sorts and searches by. The sort key is hex, to serve as a cursor. */
-function nameColumns(
+export function nameColumns(
   id: string,
   name: string,
   email: string,
