@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS } from "@tribal-news/contract";
-import sharp, { type Metadata, type OutputInfo, type Sharp } from "sharp";
+import sharp, { type FailOnOptions, type Metadata, type OutputInfo, type Sharp } from "sharp";
 import { isDiskFull } from "../db/faults";
 import { cutShort, tooManyPixels } from "./refusals";
 import { takingTurns } from "./turns";
@@ -16,25 +16,37 @@ sharp.cache(false);
 const inTurn = takingTurns();
 const PLACEHOLDER_PIXELS = 12;
 const QUALITIES = [86, 70, 50];
-/** Optimising a JPEG holds all of it in memory. */
-const MAX_OPTIMISED_PIXELS = 8_000_000;
 /** What some phones and scanners do to a JPEG that is otherwise sound. */
 const HARMLESS_FLAW = /Invalid SOS parameters|extraneous bytes before marker|unknown JFIF/;
+
+const isLarge = ({ width, height }: Metadata): boolean => width * height > 8_000_000;
 
 function encode(picture: Sharp, facts: Metadata, quality: number): Sharp {
   if (facts.format === "png")
     return picture.png({ palette: facts.isPalette, effort: facts.isPalette ? 1 : undefined });
   if (facts.format === "webp") return picture.webp({ quality, effort: 2 });
-  const optimiseCoding = facts.width * facts.height <= MAX_OPTIMISED_PIXELS;
-  return picture.jpeg({ quality, optimiseCoding });
+  // Optimising a JPEG holds all of it in memory.
+  return picture.jpeg({ quality, optimiseCoding: !isLarge(facts) });
 }
 
-async function rewrite(from: string, to: string, failOn: "warning" | "error"): Promise<OutputInfo> {
+/** Turning a picture holds all of it in memory, unless it is read from tiles on disk. */
+async function upright(from: string, facts: Metadata, failOn: FailOnOptions): Promise<Sharp> {
+  const { orientation = 1 } = facts;
+  if (orientation === 1 || !isLarge(facts)) return sharp(from, { failOn, autoOrient: true });
+  const tiles = `${from}.tiles`;
+  await sharp(from, { failOn })
+    .withMetadata({ orientation })
+    .tiff({ tile: true, tileWidth: 128, tileHeight: 128, compression: "none" })
+    .toFile(tiles);
+  return sharp(tiles, { autoOrient: true, sequentialRead: false });
+}
+
+async function rewrite(from: string, to: string, failOn: FailOnOptions): Promise<OutputInfo> {
   const facts = await sharp(from, { failOn, limitInputPixels: false }).metadata();
   if (facts.width * facts.height > MAX_IMAGE_PIXELS) throw tooManyPixels();
+  const picture = await upright(from, facts, failOn);
   for (let step = 0; ; step++) {
-    const picture = sharp(from, { failOn, autoOrient: true });
-    const written = await encode(picture, facts, QUALITIES[step]!).toFile(to);
+    const written = await encode(picture.clone(), facts, QUALITIES[step]!).toFile(to);
     const isLastTry = facts.format === "png" || step === QUALITIES.length - 1;
     if (written.size <= MAX_FILE_BYTES || isLastTry) return written;
   }

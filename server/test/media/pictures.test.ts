@@ -111,3 +111,22 @@ test("a post tells each picture's shape and a tiny stand-in before it loads", as
   expect(picture).toMatchObject({ key, width: 900, height: 600 });
   expect(picture.placeholder).toMatch(/^data:image\/webp;base64,.{20,300}$/);
 });
+
+test("a large photo, which is turned on disk, comes back upright and with no location too", async () => {
+  const redLeftEdge = {
+    input: await plainPicture(500, 3000, "red").png().toBuffer(),
+    left: 0,
+    top: 0,
+  };
+  const { get } = await uploaded(
+    plainPicture(4000, 3000, "blue")
+      .composite([redLeftEdge])
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: "N" } })
+      .jpeg(),
+  );
+  const { bytes } = await get();
+  const { width, height, exif } = await sharp(bytes).metadata();
+  expect([width, height, exif]).toEqual([3000, 4000, undefined]);
+  expect((await pixelAt(bytes, 1500, 5))[0]).toBeGreaterThan(200);
+});
