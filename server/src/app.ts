@@ -13,7 +13,7 @@ import { formRoutes } from "./forms/routes";
 import { groupRoutes } from "./groups/routes";
 import { guardRoutes } from "./http/access";
 import { describeRoutes } from "./http/description";
-import { answerErrors, sendProblem } from "./http/errors";
+import { answerErrors, refuseConnection, sendProblem } from "./http/errors";
 import { setDefaultHeaders } from "./http/headers";
 import { healthRoutes } from "./http/health";
 import { CONNECTION_LIMITS, isNearestProxy, limitWrites } from "./http/limits";
@@ -82,6 +82,7 @@ export async function buildApp({
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy && isNearestProxy,
     frameworkErrors: sendProblem,
+    clientErrorHandler: refuseConnection,
     // The store stays open until the last reply, so a request that arrives while closing is served.
     return503OnClosing: false,
     ...CONNECTION_LIMITS,

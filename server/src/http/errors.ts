@@ -1,8 +1,21 @@
+import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
 import { fieldMessages, type Problem, type z } from "@tribal-news/contract";
-import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+} from "fastify";
 import { isDatabaseUnreachable, isDiskFull } from "../db/faults";
 import { forLog } from "../logging";
 import { diskFull, invalid, notFound, Refusal, unavailable } from "./refusal";
+
+const UNREADABLE: Record<string, [status: number, message: string]> = {
+  HPE_HEADER_OVERFLOW: [431, "The address or the headers are too long."],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, "This took too long to arrive. Send it again."],
+};
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -26,6 +39,20 @@ export function sendProblem(
   if (status >= 500) request.log.error({ route: request.routeOptions.url, ...forLog(error) }, code);
   const problem: Problem = { code, message, fields };
   reply.status(status).type("application/json").send(JSON.stringify(problem));
+}
+
+/** Answers what Node's parser turned down, before there was a request to reply to. */
+export function refuseConnection({ code }: ConnectionError, socket: Socket): void {
+  const [status, message] = UNREADABLE[code] ?? [400, "This is not an HTTP request."];
+  const body = JSON.stringify({ code: "unreadable", message } satisfies Problem);
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    "content-type: application/json",
+    `content-length: ${body.length}`,
+    "connection: close",
+  ];
+  if (socket.writable) socket.write(`${head.join("\r\n")}\r\n\r\n${body}`);
+  socket.destroy();
 }
 
 /** Checks input against the contract and gives every failure the one `Problem` shape. */

@@ -1,14 +1,14 @@
+import type { Server } from "node:http";
 import { BlockList, isIPv6 } from "node:net";
 import rateLimit from "@fastify/rate-limit";
 import { MAX_PUSH_TOKEN_LENGTH, MINUTE, SECOND } from "@tribal-news/contract";
 import type { FastifyHttpOptions, FastifyInstance } from "fastify";
-import type { Server } from "node:http";
 import { accountOf } from "./access";
 import { invalid, tooMany } from "./refusal";
 
 export const MAX_BODY_BYTES = 1024 * 1024;
-export const MAX_NESTING = 16;
-export const MAX_VALUES = 50_000;
+const MAX_NESTING = 16;
+const MAX_VALUES = 50_000;
 export const MAX_WRITES_A_MINUTE = 1200;
 
 export const CONNECTION_LIMITS = {
@@ -40,15 +40,14 @@ export function isNearestProxy(address: string | undefined, hop: number): boolea
 
 /** Runs before the contract's schemas, whose work grows with every value that they are given. */
 function checkShape(body: unknown): void {
-  let level = [body];
-  for (let depth = 0, seen = 0; level.length > 0; depth++) {
+  let seen = 0;
+  function visit(value: unknown, depth: number): void {
     if (depth > MAX_NESTING) throw invalid({ body: `Nest at most ${MAX_NESTING} levels deep.` });
-    seen += level.length;
-    if (seen > MAX_VALUES) throw invalid({ body: `Send at most ${MAX_VALUES} values at once.` });
-    level = level.flatMap((value) =>
-      value && typeof value === "object" ? Object.values(value) : [],
-    );
+    if (++seen > MAX_VALUES) throw invalid({ body: `Send at most ${MAX_VALUES} values at once.` });
+    if (!value || typeof value !== "object") return;
+    for (const inner of Object.values(value)) visit(inner, depth + 1);
   }
+  visit(body, 0);
 }
 
 /** Limits what a write may carry, and how often an account may write. Reads pass untouched. */

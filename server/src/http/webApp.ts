@@ -14,6 +14,8 @@ export interface WebBuild {
 
 export const webAppRoutes: FastifyPluginAsync<WebBuild> = async (app, { webDir, sentryDsn }) => {
   const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
+  // Helmet writes to the raw reply, where the API's own policy would override it.
+  app.addHook("onRequest", async (_, reply) => void reply.removeHeader("content-security-policy"));
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
