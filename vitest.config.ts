@@ -12,7 +12,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: "contract", include: ["contract/test/**/*.test.ts"], testTimeout: 60_000 } },
-      { test: { ...server, name: "sqlite" } },
+      { test: { ...server, name: "sqlite", exclude: ["**/*.postgres.test.ts"] } },
       ...(findPostgres() ? [{ test: onPostgres }] : []),
     ],
   },

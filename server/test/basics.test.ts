@@ -9,7 +9,7 @@ test("the description lists the routes", async () => {
   expect(Object.keys((await guest.get("/openapi.json")).paths)).toContain("/community");
 });
 
-test("case 10: Vancouver stays on daylight time in January 2027", async () => {
+test("Vancouver stays on daylight time in January 2027", async () => {
   const { guest } = await testCommunity();
   const { zoneRules } = await guest.get("/community");
   expect(inZone("2027-01-15T01:00:00Z", zoneRules).format("MMMM D, h:mm a")).toBe(

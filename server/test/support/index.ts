@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { inject, onTestFinished, vi } from "vitest";
 import { startCommunity } from "./community";
 import { createDatabase } from "./postgresCluster";
@@ -23,3 +26,16 @@ export function setClock(instant) {
   vi.setSystemTime(new Date(instant));
   onTestFinished(() => vi.useRealTimers());
 }
+
+/** An empty folder, removed when the test ends. */
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), "tribal-news-"));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The environment of a store that has never been opened. */
+export const newStore = async () => ({
+  ...(await emptyDatabase()),
+  DATA_DIR: join(scratchFolder(), "data"),
+});
