@@ -32,7 +32,7 @@ export const createAccountTables: MigrationStep = async (db, text) => {
   await db.schema
     .createIndex("usersInOrder")
     .on("users")
-    .columns(["hasGroup", "sortKey"])
+    .columns(["hasGroup", "sortKey", "searchText", "email"])
     .execute();
   await db.schema
     .createIndex("usersByRole")
