@@ -41,6 +41,8 @@ export const liveRoutes: Routes = async (app) => {
       // A caller who left during the sign-in check would never be heard closing.
       if (request.socket.destroyed) return;
       request.socket.setTimeout(0);
+      // The stream ends with its connection, and without chunks each event is one write, not four.
+      response.removeHeader("transfer-encoding");
       response.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
       switchboard.connect(response, request.reader);
     },

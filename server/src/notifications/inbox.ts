@@ -1,7 +1,8 @@
-import { type Page, UNREAD_WINDOW } from "@tribal-news/contract";
+import { type Page, type Role, UNREAD_WINDOW } from "@tribal-news/contract";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { type Account, type Reader, readerKeys } from "../audience";
 import { PAGE_LIMIT, type Position, toPage } from "../db/paging";
+import { reusableQuery } from "../db/reusableQuery";
 import type { Db, Tables } from "../db/schema";
 import { targetVisibleTo } from "./visibility";
 
@@ -11,6 +12,7 @@ export interface Entry {
 }
 
 interface Span {
+  now: number;
   after?: number;
   before?: number;
   limit: number;
@@ -22,7 +24,7 @@ function newestFor(db: Db, reader: Reader, span: Span): SelectQueryBuilder<Table
     .selectFrom("notifications")
     .select("notifications.id")
     .where("notifications.id", "=", sql.ref<string>("aimed.notificationId"))
-    .where(targetVisibleTo(reader));
+    .where(targetVisibleTo(reader, span.now));
   const newest = db
     .selectFrom("notificationAudiences as aimed")
     .select(["aimed.notificationId as id", "aimed.sentAt"])
@@ -38,32 +40,47 @@ function newestFor(db: Db, reader: Reader, span: Span): SelectQueryBuilder<Table
     .limit(span.limit) as SelectQueryBuilder<Tables, never, Entry>;
 }
 
-export async function inboxEntries(
-  db: Db,
-  reader: Reader,
-  from: Position | null,
-): Promise<Page<Entry>> {
-  const rows = await newestFor(db, reader, { before: from?.at, limit: PAGE_LIMIT }).execute();
-  return toPage(rows, ({ id, sentAt }) => ({ at: sentAt, id }));
+/** A reader as a reusable query takes one: the role picks the query, and the rest are its values. */
+type Asking = { id: string; groupIds: string[]; now: number; bound: number };
+type Standing = Role | "guest";
+
+const asReader = ({ id, groupIds }: Asking, role: Standing): Reader =>
+  role === "guest" ? null : { id, groupIds, role, sessionId: "" };
+
+const asking = (reader: Reader, bound: number): [Asking, Standing] => [
+  { id: reader?.id ?? "", groupIds: reader?.groupIds ?? [], now: Date.now(), bound },
+  reader?.role ?? "guest",
+];
+
+export interface InboxReader {
+  page(reader: Reader, from: Position | null): Promise<Page<Entry>>;
+  countUnread(account: Account, readThrough: number): Promise<number>;
 }
 
-export async function countUnread(db: Db, account: Account, readThrough: number): Promise<number> {
-  const recent = newestFor(db, account, { after: readThrough, limit: UNREAD_WINDOW });
-  const { unread } = await db
-    .selectFrom(recent.as("recent"))
-    .select((eb) => eb.fn.countAll<number>().as("unread"))
-    .where(
-      (eb) =>
-        eb
-          .selectFrom("notificationReads")
-          .select("readAt")
-          .where("userId", "=", account.id)
-          .whereRef("notificationId", "=", "recent.id"),
-      "is",
-      null,
-    )
-    .executeTakeFirstOrThrow();
-  return unread;
+export function inboxReader(db: Db): InboxReader {
+  const page = reusableQuery(db, (who: Asking, role: Standing) =>
+    newestFor(db, asReader(who, role), { now: who.now, before: who.bound, limit: PAGE_LIMIT }),
+  );
+  const unread = reusableQuery(db, (who: Asking, role: Standing) => {
+    const span = { now: who.now, after: who.bound, limit: UNREAD_WINDOW };
+    const readAt = db
+      .selectFrom("notificationReads")
+      .select("readAt")
+      .where("userId", "=", who.id)
+      .where("notificationId", "=", sql.ref<string>("recent.id"));
+    return db
+      .selectFrom(newestFor(db, asReader(who, role), span).as("recent"))
+      .select((eb) => eb.fn.countAll<number>().as("count"))
+      .where(readAt, "is", null);
+  });
+  return {
+    async page(reader, from) {
+      const rows = await page(...asking(reader, from?.at ?? Number.MAX_SAFE_INTEGER));
+      return toPage(rows, ({ id, sentAt }) => ({ at: sentAt, id }));
+    },
+    countUnread: async (account, readThrough) =>
+      (await unread(...asking(account, readThrough)))[0]?.count ?? 0,
+  };
 }
 
 export function findEntry(db: Db, reader: Reader, id: string): Promise<Entry | undefined> {
@@ -73,6 +90,6 @@ export function findEntry(db: Db, reader: Reader, id: string): Promise<Entry | u
     .select(["notifications.id", "notifications.sentAt"])
     .where("notifications.id", "=", id)
     .where("aimed.audienceKey", "in", readerKeys(reader))
-    .where(targetVisibleTo(reader))
+    .where(targetVisibleTo(reader, Date.now()))
     .executeTakeFirst();
 }

@@ -1,3 +1,4 @@
+import { reusableQuery } from "../db/reusableQuery";
 import type { Db, Tx } from "../db/schema";
 import type { Entry } from "./inbox";
 
@@ -7,33 +8,38 @@ export interface ReadMarks {
   readAt(entry: Entry): number | null;
 }
 
-/** What one person has read, of `entries`. Whatever came before they registered counts as read. */
-export async function loadReadMarks(db: Db, userId: string, entries: Entry[]): Promise<ReadMarks> {
-  const rows = await db
-    .selectFrom("users")
-    .leftJoin("inboxMarks", "inboxMarks.userId", "users.id")
-    .leftJoin("notificationReads as reads", (join) =>
-      join
-        .onRef("reads.userId", "=", "users.id")
-        .on("reads.notificationId", "in", ["", ...entries.map(({ id }) => id)]),
-    )
-    .select([
-      "users.createdAt",
-      "inboxMarks.readThrough",
-      "inboxMarks.readAt as allReadAt",
-      "reads.notificationId",
-      "reads.readAt",
-    ])
-    .where("users.id", "=", userId)
-    .execute();
-  const { createdAt = 0, readThrough, allReadAt = null } = rows[0] ?? {};
-  const singly = new Map(rows.map((row) => [row.notificationId, row.readAt]));
-  return {
-    readThrough: Math.max(createdAt - 1, readThrough ?? 0),
-    readAt({ id, sentAt }) {
-      if (sentAt < createdAt) return createdAt;
-      return singly.get(id) ?? (sentAt <= (readThrough ?? 0) ? allReadAt : null);
-    },
+/** Finds what one person has read, of `entries`. Whatever came before they registered counts as read. */
+export function readMarksFinder(
+  db: Db,
+): (userId: string, entries: { id: string }[]) => Promise<ReadMarks> {
+  const find = reusableQuery(db, ({ userId, ids }: { userId: string; ids: string[] }) =>
+    db
+      .selectFrom("users")
+      .leftJoin("inboxMarks", "inboxMarks.userId", "users.id")
+      .leftJoin("notificationReads as reads", (join) =>
+        join.onRef("reads.userId", "=", "users.id").on("reads.notificationId", "in", ["", ...ids]),
+      )
+      .select([
+        "users.createdAt",
+        "inboxMarks.readThrough",
+        "inboxMarks.readAt as allReadAt",
+        "reads.notificationId",
+        "reads.readAt",
+      ])
+      .where("users.id", "=", userId),
+  );
+
+  return async (userId, entries) => {
+    const rows = await find({ userId, ids: entries.map(({ id }) => id) }, "");
+    const { createdAt = 0, readThrough, allReadAt = null } = rows[0] ?? {};
+    const singly = new Map(rows.map((row) => [row.notificationId, row.readAt]));
+    return {
+      readThrough: Math.max(createdAt - 1, readThrough ?? 0),
+      readAt({ id, sentAt }) {
+        if (sentAt < createdAt) return createdAt;
+        return singly.get(id) ?? (sentAt <= (readThrough ?? 0) ? allReadAt : null);
+      },
+    };
   };
 }
 

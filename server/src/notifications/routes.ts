@@ -17,10 +17,10 @@ import { notFound } from "../http/refusal";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { alertMailRoutes } from "../mail/routes";
-import { countUnread, findEntry, inboxEntries } from "./inbox";
+import { findEntry, inboxReader } from "./inbox";
 import { loadInboxItems } from "./items";
 import { sendNotice } from "./notices";
-import { loadReadMarks, markRead, markReadThrough, type ReadMarks } from "./readMarks";
+import { markRead, markReadThrough, type ReadMarks, readMarksFinder } from "./readMarks";
 
 async function loadItem(db: Db, id: string): Promise<InboxItem> {
   const [item] = await loadInboxItems(db, [id]);
@@ -36,6 +36,8 @@ const marked = (item: InboxItem, marks: ReadMarks): InboxItem => ({
 export const notificationRoutes: Routes = async (app) => {
   const { db } = app.store;
   const sharedItems = crowdCache<InboxItem[]>(db);
+  const inbox = inboxReader(db);
+  const findMarks = readMarksFinder(db);
   await app.register(alertMailRoutes);
 
   app.get(
@@ -45,15 +47,15 @@ export const notificationRoutes: Routes = async (app) => {
       schema: { querystring: pageQuerySchema, response: { 200: inboxPageSchema } },
     },
     async ({ reader, query, feedVersion }) => {
-      const page = await inboxEntries(db, reader, readCursor(query.cursor));
+      const page = await inbox.page(reader, readCursor(query.cursor));
       const ids = page.items.map(({ id }) => id);
       const items = await sharedItems(ids.join(), () => loadInboxItems(db, ids), feedVersion);
       if (!reader) return { ...page, items, unread: 0 };
-      const marks = await loadReadMarks(db, reader.id, page.items);
+      const marks = await findMarks(reader.id, page.items);
       return {
         ...page,
         items: items.map((item) => marked(item, marks)),
-        unread: await countUnread(db, reader, marks.readThrough),
+        unread: await inbox.countUnread(reader, marks.readThrough),
       };
     },
   );
@@ -61,30 +63,30 @@ export const notificationRoutes: Routes = async (app) => {
   app.post(
     "/notifications/:id/read",
     { schema: { params: idParamsSchema, response: { 200: inboxItemSchema } } },
-    (request) =>
-      app.store.write(async (tx) => {
-        const account = accountOf(request);
-        const entry = await findEntry(tx, account, request.params.id);
-        if (!entry) throw notFound();
-        await markRead(tx, account.id, entry.id);
-        return marked(await loadItem(tx, entry.id), await loadReadMarks(tx, account.id, [entry]));
-      }),
+    async (request) => {
+      const account = accountOf(request);
+      const item = await app.store.write(async (tx) => {
+        if (!(await findEntry(tx, account, request.params.id))) throw notFound();
+        await markRead(tx, account.id, request.params.id);
+        return loadItem(tx, request.params.id);
+      });
+      return marked(item, await findMarks(account.id, [item]));
+    },
   );
 
   app.post(
     "/notifications/read-all",
     { schema: { body: readAllInputSchema, response: { 200: doneSchema } } },
-    (request) =>
-      app.store.write(async (tx) => {
-        const account = accountOf(request);
-        const { throughId } = request.body;
-        const newest = throughId
-          ? await findEntry(tx, account, throughId)
-          : (await inboxEntries(tx, account, null)).items[0];
-        if (newest) await markReadThrough(tx, account.id, newest.sentAt);
-        else if (throughId) throw notFound();
-        return { ok: true } as const;
-      }),
+    async (request) => {
+      const account = accountOf(request);
+      const { throughId } = request.body;
+      const newest = throughId
+        ? await findEntry(db, account, throughId)
+        : (await inbox.page(account, null)).items[0];
+      if (newest) await app.store.write((tx) => markReadThrough(tx, account.id, newest.sentAt));
+      else if (throughId) throw notFound();
+      return { ok: true } as const;
+    },
   );
 
   app.post(

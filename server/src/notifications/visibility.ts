@@ -7,7 +7,7 @@ import type { Tables } from "../db/schema";
  * open now. Each test is a scalar subquery, which PostgreSQL answers by key; given EXISTS here, it
  * may read the whole table instead.
  */
-export function targetVisibleTo(reader: Reader): Expression<SqlBool> {
+export function targetVisibleTo(reader: Reader, now: number): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, "notifications">();
   const targetId = eb.ref("notifications.targetId");
   const accountId = reader?.id ?? "";
@@ -17,7 +17,7 @@ export function targetVisibleTo(reader: Reader): Expression<SqlBool> {
       .selectFrom("posts")
       .select("posts.id")
       .where("posts.id", "=", targetId)
-      .where(postVisibleTo(reader)),
+      .where(postVisibleTo(reader, now)),
     form: eb
       .selectFrom("formAudiences")
       .select("formId as id")
