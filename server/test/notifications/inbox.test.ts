@@ -185,7 +185,7 @@ test("a notice goes to its groups, or to one person alone, and once however ofte
   const { admin, member, guest, join } = await setUp();
   const other = await join({ groupIds: [BAND] });
   const body = { topic: "meetings", title: "Band", body: "", audienceGroupIds: [BAND] };
-  for (const _ of [1, 2])
+  for (let sent = 0; sent < 2; sent++)
     await admin.post("/admin/notifications", body, { "idempotency-key": "k" });
   const own = await sendNotice(admin, {
     title: "Yours",
