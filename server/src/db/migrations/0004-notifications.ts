@@ -75,4 +75,5 @@ export const createNotificationTables: MigrationStep = async (db, text) => {
     .execute();
   await index("lettersInTurn", "alertLetters", ["state", "rank", "dueAt"]);
   await index("lettersByUser", "alertLetters", ["userId"]);
+  await index("lettersToCount", "alertLetters", ["postId", "round", "state"]);
 };
