@@ -1,5 +1,5 @@
 import { idSchema, pageQuerySchema } from "./common";
-import { MAX_GROUPS } from "./groups";
+import { BUILT_IN_GROUPS, MAX_GROUPS } from "./groups";
 import { line, prose, visibleLength } from "./text";
 import { topicSchema } from "./topics";
 import { z } from "./zod";
@@ -10,7 +10,14 @@ export type Role = z.infer<typeof roleSchema>;
 
 export const personNameSchema = line(100, "Enter a name.");
 
-export const isStaffRole = (role: Role): boolean => role === "staff" || role === "admin";
+const isStaffRole = (role: Role): boolean => role === "staff" || role === "admin";
+
+/** Giving a staff role adds the Staff group, and taking it away removes it. */
+export function groupsAfterRoleChange(groupIds: string[], from: Role, to?: Role): string[] {
+  if (!to || !(isStaffRole(from) || isStaffRole(to))) return groupIds;
+  const others = groupIds.filter((id) => id !== BUILT_IN_GROUPS.staff);
+  return isStaffRole(to) ? [...others, BUILT_IN_GROUPS.staff] : others;
+}
 
 const EMAIL_MESSAGE = "Enter an e-mail address, like name@example.org.";
 

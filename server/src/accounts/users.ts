@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
-  BUILT_IN_GROUPS,
-  isStaffRole,
+  groupsAfterRoleChange,
   type ProfileChange,
   type Role,
   searchWords,
@@ -60,7 +59,7 @@ export async function createUser(
       createdAt: Date.now(),
     })
     .execute();
-  await setGroups(tx, id, isStaffRole(role) ? [...groupIds, BUILT_IN_GROUPS.staff] : groupIds);
+  await setGroups(tx, id, groupsAfterRoleChange(groupIds, "member", role));
   return id;
 }
 

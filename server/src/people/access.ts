@@ -1,4 +1,4 @@
-import { type AccessChange, BUILT_IN_GROUPS, isStaffRole } from "@tribal-news/contract";
+import { type AccessChange, groupsAfterRoleChange } from "@tribal-news/contract";
 import { announceAccount, loadUserRow, type UserRow } from "../accounts/users";
 import { checkGroupsExist } from "../audience";
 import type { Db, Tx } from "../db/schema";
@@ -24,19 +24,16 @@ export async function checkNotLastAdministrator(db: Db, user: UserRow): Promise<
   );
 }
 
-/** Giving a staff role adds the Staff group, and taking it away removes it, whatever `groupIds` says. */
 export async function changeAccess(tx: Tx, userId: string, change: AccessChange): Promise<void> {
   const user = await loadUserRow(tx, userId);
   await checkGroupsExist(tx, change.groupIds ?? [], "groupIds");
-  const groupIds = new Set(change.groupIds ?? (await groupIdsOfPerson(tx, userId)));
+  const groupIds = change.groupIds ?? (await groupIdsOfPerson(tx, userId));
   const { role } = change;
   if (role) {
     if (role !== "admin") await checkNotLastAdministrator(tx, user);
-    if (isStaffRole(role)) groupIds.add(BUILT_IN_GROUPS.staff);
-    else if (isStaffRole(user.role)) groupIds.delete(BUILT_IN_GROUPS.staff);
     await tx.updateTable("users").set({ role }).where("id", "=", userId).execute();
   }
-  await setGroups(tx, userId, [...groupIds]);
+  await setGroups(tx, userId, groupsAfterRoleChange(groupIds, user.role, role));
   announceAccount(tx, userId);
 }
 
