@@ -59,7 +59,9 @@ test("input generated from the description never gives a 500", async () => {
     const requests = fc.sample(requestsFor(operation, ids), { seed, numRuns });
     while (requests.length > 0) {
       const sent = requests.splice(0, 20).map(async ({ url, body }) => {
-        const { status } = await caller.send(method, url, body);
+        let { status } = await caller.send(method, url, body);
+        // A long run passes the member's limit on writes, which administrators do not have.
+        if (status === 429) ({ status } = await admin.send(method, url, body));
         expect
           .soft(status, `${method} ${url} ${JSON.stringify(body)}`.slice(0, 1000))
           .toBeLessThan(500);
