@@ -1,0 +1,15 @@
+import { goTo, openApp, openTab, screen, startStandIn } from "./support/app";
+
+test("a guest is asked to sign in for a tab that needs an account", async () => {
+  await startStandIn();
+  await openApp({ as: "guest" });
+  await openTab("Favourites");
+  expect(await screen.findByText("Sign in to see this")).toBeOnTheScreen();
+});
+
+test("a member who follows a link into the console is told whose it is", async () => {
+  const standIn = await startStandIn();
+  await openApp({ as: await standIn.join() });
+  await goTo("People");
+  expect(await screen.findByText("This is for the band office")).toBeOnTheScreen();
+});

@@ -1,0 +1,47 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { App } from "../../App";
+import { writeVault } from "../../src/device/vault";
+import { navigator } from "../../src/navigations/routes";
+import { continueAsGuest } from "../../src/store/account";
+
+export { screen, waitFor, within } from "@testing-library/react-native";
+export { PASSWORD, startStandIn } from "./standIn";
+
+/** Mounts the whole app: signed in `as` one of the stand-in's clients, as "guest", or as it was left. */
+export async function openApp({ as } = {}) {
+  if (as === "guest") await continueAsGuest();
+  else if (as) await writeVault(as.session);
+  render(<App />);
+  await screen.findAllByRole("heading");
+}
+
+/** Lets timers, storage and replies run for a while. */
+export const pause = (millis) => act(() => new Promise((resolve) => setTimeout(resolve, millis)));
+
+/** Closes the app and starts it again from what it stored on the phone. */
+export async function reopenApp() {
+  screen.unmount();
+  await pause(0);
+  await openApp();
+}
+
+export const goTo = (name, params) => act(async () => navigator.navigate(name, params));
+
+export async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+export const openTab = (name) => press(new RegExp(`^${name}`), "tab");
+
+export async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(input, text));
+}
+
+/** Takes the phone off the network, or puts it back. */
+export async function setSignal(standIn, hasSignal) {
+  await (hasSignal ? standIn.recover() : standIn.fail({ kind: "cut" }));
+  await act(async () => NetInfo.setConnected(hasSignal));
+}

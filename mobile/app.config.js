@@ -1,0 +1,30 @@
+// A Nation sets these two when it builds its own phone apps.
+const name = process.env.APP_NAME ?? "Community News";
+const id = process.env.APP_ID ?? "org.example.communitynews";
+const INDIGO = "#1D1283";
+
+module.exports = {
+  name,
+  slug: "tribal-community-news",
+  version: require("../package.json").version,
+  scheme: "tribalnews",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "light",
+  ios: { bundleIdentifier: id, supportsTablet: true },
+  android: {
+    package: id,
+    // A cloud backup would copy restricted posts and drafts off the phone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: INDIGO },
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: "./assets/mark.png", imageWidth: 200, backgroundColor: INDIGO },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+  ],
+};

@@ -1,0 +1,3 @@
+// PLACEHOLDER
+
+export const AlertStrip = (_props: object): null => null;

@@ -1,0 +1,3 @@
+// PLACEHOLDER
+
+export const AttachmentView = (_props: { mediaKey: string; label: string }): null => null;

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { shared } from "../styles/shared";
+import { AppText } from "./AppText";
+import { styles } from "./ChoiceRow.styles";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+export interface Choice<Value> {
+  label: string;
+  value: Value;
+  hint?: string;
+}
+
+type ChoiceRole = "radio" | "checkbox" | "switch";
+
+interface ChoiceRowProps extends Omit<Choice<unknown>, "value"> {
+  role: ChoiceRole;
+  isOn: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+const MARKS: Record<ChoiceRole, [off: IconName, on: IconName]> = {
+  radio: ["circle", "dot-circle"],
+  checkbox: ["square", "check-square"],
+  switch: ["toggle-off", "toggle-on"],
+};
+
+export function ChoiceRow({
+  role,
+  label,
+  hint,
+  isOn,
+  onPress,
+  disabled,
+}: ChoiceRowProps): ReactElement {
+  const isSwitch = role === "switch";
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      accessibilityHint={hint}
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={onPress}
+      style={[shared.row, styles.row, isSwitch && styles.markLast]}
+    >
+      <Icon
+        name={MARKS[role][isOn ? 1 : 0]}
+        outline={!isOn && !isSwitch}
+        size={isSwitch ? 32 : 22}
+        tone={isOn && !disabled ? "brand" : "secondary"}
+      />
+      <View style={shared.fill}>
+        <AppText>{label}</AppText>
+        {hint ? (
+          <AppText variant="small" tone="secondary">
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}

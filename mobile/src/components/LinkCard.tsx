@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { shared } from "../styles/shared";
+import { hasLargeText } from "../styles/tokens";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Pill, type PillProps } from "./Pill";
+import { Touchable } from "./Touchable";
+
+interface LinkCardProps {
+  title: string;
+  detail?: string;
+  pills?: PillProps[];
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** A card that opens something, read out as one item. */
+export function LinkCard({
+  title,
+  detail,
+  pills = [],
+  icon,
+  onPress,
+}: LinkCardProps): ReactElement {
+  const label = [title, ...pills.map((pill) => pill.label), detail].filter(Boolean).join(", ");
+  return (
+    <Touchable label={label} onPress={onPress} style={[shared.card, shared.row]}>
+      {icon && !hasLargeText && <Icon name={icon} />}
+      <View style={[shared.fill, shared.tightStack]}>
+        {pills.length > 0 && (
+          <View style={shared.wrap}>
+            {pills.map((pill) => (
+              <Pill key={pill.label} {...pill} />
+            ))}
+          </View>
+        )}
+        <AppText variant="strong">{title}</AppText>
+        {detail ? (
+          <AppText variant="small" tone="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {!hasLargeText && <Icon name="chevron-right" size={14} tone="secondary" />}
+    </Touchable>
+  );
+}

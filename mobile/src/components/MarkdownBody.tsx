@@ -1,0 +1,3 @@
+// PLACEHOLDER
+
+export const MarkdownBody = (_props: { text: string }): null => null;

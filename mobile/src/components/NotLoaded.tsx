@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { isOfflineFailure, messageOf } from "../api/failure";
+import { strings } from "../i18n/en";
+import { EmptyState } from "./EmptyState";
+import { Skeletons } from "./Skeletons";
+
+export interface PendingQuery {
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+/** Stands where a query's data will be: skeletons while it loads, then the reason and a retry. */
+export function NotLoaded({ query }: { query: PendingQuery }): ReactElement {
+  if (!query.error) return <Skeletons />;
+  const isOffline = isOfflineFailure(query.error);
+  return (
+    <EmptyState
+      icon={isOffline ? "wifi" : "exclamation-circle"}
+      title={strings.common.loadFailed}
+      hint={isOffline ? strings.common.offlineHint : messageOf(query.error)}
+      action={{
+        label: strings.common.retry,
+        busy: query.isFetching,
+        onPress: () => query.refetch(),
+      }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+// PLACEHOLDER
+
+export const NotificationWarning = (_props: object): null => null;

@@ -1,0 +1,66 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import moment from "moment";
+import { type ReactElement, useState } from "react";
+import { Platform } from "react-native";
+import { AppText } from "../components/AppText";
+import { Button } from "../components/Button";
+import { Touchable } from "../components/Touchable";
+import { strings } from "../i18n/en";
+import { shared } from "../styles/shared";
+import type { ClockInputProps } from "./ClockInput.types";
+
+const STORED = { date: "YYYY-MM-DD", time: "HH:mm" };
+const SHOWN = { date: strings.formats.fullDayWithYear, time: strings.formats.time };
+
+export function ClockInput({
+  mode,
+  label,
+  value,
+  onChange,
+  invalid,
+  disabled,
+}: ClockInputProps): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  // The picker runs in UTC, where every wall-clock time exists exactly once.
+  const chosen = moment.utc(value || moment().startOf("hour").format(STORED[mode]), STORED[mode]);
+  const shown = value ? chosen.format(SHOWN[mode]) : strings.common.choose;
+  const staysOpen = Platform.OS === "ios";
+  const close = (): void => setOpen(false);
+
+  return (
+    <>
+      <Touchable
+        label={label}
+        aria-valuetext={shown}
+        disabled={disabled}
+        onPress={() => setOpen(!isOpen)}
+        style={[shared.input, invalid && shared.invalidInput]}
+      >
+        <AppText tone={value ? "text" : "secondary"}>{shown}</AppText>
+      </Touchable>
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          display={staysOpen ? "spinner" : "default"}
+          timeZoneName="UTC"
+          value={chosen.toDate()}
+          onDismiss={close}
+          onValueChange={(_event, date) => {
+            setOpen(staysOpen);
+            onChange(moment.utc(date).format(STORED[mode]));
+          }}
+        />
+      )}
+      {isOpen && staysOpen && (
+        <Button
+          look="text"
+          label={strings.common.done}
+          onPress={() => {
+            onChange(chosen.format(STORED[mode]));
+            close();
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export const linkBase = (): { prefixes: string[]; path?: string } => ({
+  prefixes: [],
+  path: "app",
+});

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export async function printHtml(_html: string): Promise<void> {}

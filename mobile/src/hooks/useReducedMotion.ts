@@ -1,0 +1,12 @@
+import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+export function useReducedMotion(): boolean {
+  const [isReduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isOn) => isOn && setReduced(true));
+    const listener = AccessibilityInfo.addEventListener("reduceMotionChanged", setReduced);
+    return () => listener?.remove();
+  }, []);
+  return isReduced;
+}

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const useUnreadCount = (): number => 0;

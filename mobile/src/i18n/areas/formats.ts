@@ -1,0 +1,21 @@
+/** Patterns in capitals and `h:mm a` are moment's format tokens. */
+export const formats = {
+  time: "h:mm a",
+  timeWithoutPeriod: "h:mm",
+  day: "MMMM D",
+  dayWithYear: "MMMM D, YYYY",
+  fullDay: "dddd, MMMM D",
+  fullDayWithYear: "dddd, MMMM D, YYYY",
+  month: "MMMM",
+  monthWithYear: "MMMM YYYY",
+  today: "today",
+  yesterday: "yesterday",
+  tomorrow: "tomorrow",
+  justNow: "just now",
+  minutesAgo: (count: number) => `${count} min ago`,
+  hoursAgo: (count: number) => (count === 1 ? "1 hour ago" : `${count} hours ago`),
+  dayAtTime: (day: string, time: string) => `${day} at ${time}`,
+  yourTime: (time: string) => `${time} your time`,
+  withYourTime: (theirs: string, yours: string) => `${theirs} (${yours} your time)`,
+  range: (from: string, to: string) => `${from} – ${to}`,
+};

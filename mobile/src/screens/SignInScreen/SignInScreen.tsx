@@ -1,0 +1,7 @@
+// PLACEHOLDER
+import type { ReactElement } from "react";
+import { Screen } from "../../components/Screen";
+
+export function SignInScreen(): ReactElement {
+  return <Screen title="SignIn">{null}</Screen>;
+}

@@ -1,0 +1,95 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Session, User } from "@tribal-news/contract";
+import { communityQuery } from "../api/community";
+import { serverCache } from "../api/serverCache";
+import { exchange } from "../api/transport";
+import { clearVault, readVault, writeVault } from "../device/vault";
+import { closeCache, openCache } from "./cacheOnPhone";
+import { clearShelves } from "./savedWork";
+import { currentOwner, GUEST, useSession } from "./session";
+
+const GUEST_CHOICE = "continuesAsGuest";
+// What every reader may see, so it stays on screen while the account changes.
+const PUBLIC_ROOT = communityQuery.queryKey[0];
+
+/** Runs when the app starts and whenever the account changes, with the new owner. */
+export type OwnerListener = (owner: string, previous: string | null) => Promise<unknown> | void;
+
+const listeners = new Set<OwnerListener>();
+
+export function onOwnerChange(listener: OwnerListener): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+async function openOwner(previous: string | null): Promise<void> {
+  const owner = currentOwner();
+  // A cache that cannot be read must not stop the app.
+  await openCache(owner).catch(() => {});
+  await Promise.allSettled([...listeners].map(async (listener) => listener(owner, previous)));
+}
+
+async function switchTo(session: Session | null): Promise<void> {
+  const previous = currentOwner();
+  await closeCache();
+  await AsyncStorage.removeItem(GUEST_CHOICE);
+  useSession.setState({ session, isGuest: false });
+  const personal = {
+    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => queryKey[0] !== PUBLIC_ROOT,
+  };
+  for (const query of serverCache.getQueryCache().findAll(personal)) query.reset();
+  await openOwner(previous);
+  void serverCache.invalidateQueries();
+}
+
+/** Restores the sign-in and its cache from the phone, with no network. */
+export async function restoreAccount(): Promise<void> {
+  await closeCache();
+  serverCache.clear();
+  const [session, guestChoice] = await Promise.all([
+    readVault().catch(() => null),
+    AsyncStorage.getItem(GUEST_CHOICE),
+  ]);
+  useSession.setState({ session, isGuest: guestChoice !== null });
+  await openOwner(null);
+  void serverCache.invalidateQueries({ refetchType: "none" });
+}
+
+export async function beginSession(session: Session, stay: boolean): Promise<void> {
+  await writeVault(session, stay);
+  await switchTo(session);
+}
+
+export async function continueAsGuest(): Promise<void> {
+  useSession.setState({ isGuest: true });
+  await AsyncStorage.setItem(GUEST_CHOICE, "yes");
+}
+
+/** Takes a fresh copy of the signed-in person's profile. */
+export async function adoptProfile(user: User): Promise<void> {
+  const { session } = useSession.getState();
+  if (session?.user.id !== user.id) return;
+  useSession.setState({ session: { ...session, user } });
+  const stored = await readVault();
+  if (stored?.user.id === user.id) await writeVault({ ...stored, user });
+}
+
+/** Ends the sign-in on this phone. Unsent work stays, for the same account only. */
+export async function expireSession(): Promise<void> {
+  // Another tab may have signed someone else in since.
+  if ((await readVault())?.user.id === currentOwner()) await clearVault();
+  await switchTo(null);
+}
+
+/** Clears all that the account left on the phone. It does not wait for a signal. */
+export async function signOut(): Promise<void> {
+  const owner = currentOwner();
+  if (owner === GUEST) return;
+  const stored = await readVault();
+  if (stored?.user.id === owner) {
+    const data = { refreshToken: stored.refreshToken };
+    exchange({ method: "POST", url: "/auth/logout", data }).catch(() => {});
+  }
+  await expireSession();
+  await clearShelves(owner);
+}

@@ -1,0 +1,17 @@
+import { onlineManager } from "@tanstack/react-query";
+import { create } from "zustand";
+
+/** Offline means that the server did not answer, whatever the phone says of its network. */
+export const useConnection = create(() => ({ isOffline: false }));
+
+export const useIsOffline = (): boolean => useConnection((state) => state.isOffline);
+
+export function setOffline(isOffline: boolean): void {
+  if (isOffline !== useConnection.getState().isOffline) useConnection.setState({ isOffline });
+  onlineManager.setOnline(!isOffline);
+}
+
+/** Calls `listener` each time the server answers again. Returns how to stop. */
+export function onReconnect(listener: () => void): () => void {
+  return useConnection.subscribe(({ isOffline }) => !isOffline && listener());
+}

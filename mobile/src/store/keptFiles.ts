@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export async function forgetFiles(_mediaKeys: string[]): Promise<void> {}
