@@ -1,1 +1,96 @@
-export const office = {};
+import type { Role } from "@tribal-news/contract";
+
+/** Where people know a zone by another name than its city. */
+const zoneRegions: Record<string, string> = {
+  "America/Atikokan": "Eastern, no clock change",
+  "America/Blanc-Sablon": "Atlantic, Lower North Shore",
+  "America/Cambridge_Bay": "Mountain, Nunavut",
+  "America/Edmonton": "Mountain, Alberta",
+  "America/Goose_Bay": "Atlantic, Labrador",
+  "America/Halifax": "Atlantic, Nova Scotia and Prince Edward Island",
+  "America/Inuvik": "Mountain, Northwest Territories",
+  "America/Iqaluit": "Eastern, Nunavut",
+  "America/Moncton": "Atlantic, New Brunswick",
+  "America/Rankin_Inlet": "Central, Nunavut",
+  "America/Regina": "Central, Saskatchewan",
+  "America/St_Johns": "Newfoundland",
+  "America/Toronto": "Eastern, Ontario and Quebec",
+  "America/Vancouver": "Pacific, British Columbia",
+  "America/Whitehorse": "Yukon",
+  "America/Winnipeg": "Central, Manitoba",
+};
+
+export const office = {
+  roles: {
+    member: "Member",
+    staff: "Staff",
+    admin: "Administrator",
+    support: "Support agent",
+  } satisfies Record<Role, string>,
+  console: {
+    title: "Admin console",
+    tiles: {
+      AlertEditor: "Send an alert",
+      AlertList: "Alerts",
+      PostList: "Posts",
+      NoticeComposer: "Send a notice",
+      FormList: "Forms",
+      SentRequests: "Authorizations",
+      TicketDesk: "Tickets",
+      People: "People",
+      Groups: "Groups",
+      NationSettings: "Settings",
+    },
+    noMail:
+      "No e-mail is being sent, so sign-up codes and alert e-mails reach no one. Ask whoever runs the server to connect a mail server.",
+    mailDelayed:
+      "The mail server is not taking messages. Codes are waiting and will be tried again.",
+  },
+  people: {
+    title: "People",
+    search: "Search by name or e-mail",
+    noGroup: "No group",
+    noneFound: "No one found",
+    noneFoundHint: "People appear here once they have registered and entered their code.",
+    role: "Role",
+    roleHints: {
+      member: "Reads posts for their groups",
+      staff: "Joins the Staff group",
+      admin: "Joins the Staff group and uses the whole console",
+      support: "Answers support tickets",
+    } satisfies Record<Role, string>,
+    addSeveral: "Add several to a group",
+    next: (count: number) => (count === 0 ? "Choose people" : `Add ${count}`),
+    addTitle: (count: number) => `Add ${count === 1 ? "1 person" : `${count} people`} to a group`,
+    group: "Group",
+    add: "Add to group",
+    chooseGroup: "Choose a group.",
+    added: (group: string) => `Added to ${group}`,
+  },
+  groups: {
+    title: "Groups",
+    add: "New group",
+    edit: "Edit group",
+    none: "No groups yet",
+    name: "Group name",
+    description: "Description (optional)",
+    builtIn: "Built in",
+    members: (count: number) => (count === 1 ? "1 person" : `${count} people`),
+    remove: "Delete group",
+    removeTitle: (name: string) => `Delete ${name}?`,
+    removeNote: "Its people keep their accounts and their other groups.",
+  },
+  nation: {
+    title: "Settings",
+    name: "Nation’s name",
+    phone: "Band office phone (optional)",
+    phoneHint: "Alerts offer to call this number.",
+    logo: "Logo (optional)",
+    timeZone: "Time zone",
+    timeZoneHint: "Events and closing dates are shown in this zone.",
+    confirmZone: "The time zone is still a guess. Check it and save before the first post.",
+    searchZones: "Search by city or province",
+    noZones: "No zone matches. Try the nearest large city.",
+    zoneRegions,
+  },
+};

@@ -1,7 +1,44 @@
-// PLACEHOLDER
-import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+import type { Group } from "@tribal-news/contract";
+import { type ReactElement, useState } from "react";
+import { groupsQuery } from "../../api/groups";
+import { Button } from "../../components/Button";
+import { CardList } from "../../components/CardList";
+import { LinkCard } from "../../components/LinkCard";
 import { Screen } from "../../components/Screen";
+import { strings } from "../../i18n/en";
+import { GroupSheet } from "./GroupSheet";
+
+const words = strings.office.groups;
 
 export function GroupsScreen(): ReactElement {
-  return <Screen title="Groups">{null}</Screen>;
+  const query = useQuery(groupsQuery);
+  const [editing, setEditing] = useState<{ group?: Group } | null>(null);
+  return (
+    <Screen
+      layout="list"
+      title={words.title}
+      footer={<Button icon="plus" label={words.add} onPress={() => setEditing({})} />}
+    >
+      <CardList
+        query={query}
+        items={query.data ?? []}
+        empty={{ icon: "users", title: words.none }}
+        renderCard={(group) => (
+          <LinkCard
+            title={group.name}
+            detail={[
+              words.members(group.memberCount),
+              group.builtIn && words.builtIn,
+              group.description,
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+            onPress={() => setEditing({ group })}
+          />
+        )}
+      />
+      {editing && <GroupSheet group={editing.group} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
 }

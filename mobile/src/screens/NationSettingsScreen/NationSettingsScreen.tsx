@@ -1,7 +1,62 @@
-// PLACEHOLDER
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useQuery } from "@tanstack/react-query";
+import { type Community, nationSchema } from "@tribal-news/contract";
 import type { ReactElement } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { communityQuery, saveNation } from "../../api/community";
+import { Bound } from "../../components/Bound";
+import { Button } from "../../components/Button";
+import { FileField } from "../../components/FileField";
+import { NationFields } from "../../components/NationFields";
+import { Notice } from "../../components/Notice";
+import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
+import { useSubmit } from "../../hooks/useSubmit";
+import { strings } from "../../i18n/en";
+import { showToast } from "../../utils/toast";
+
+const words = strings.office.nation;
+
+function NationForm({ community }: { community: Community }): ReactElement {
+  const { name, timeZone, phone, logoKey } = community;
+  const form = useForm({
+    resolver: zodResolver(nationSchema),
+    // The phone's saved copy may be old: fresh values replace all that has not been edited.
+    values: { name, timeZone, phone, logoKey },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const submit = useSubmit(form, async (nation) => {
+    await saveNation(nation);
+    showToast(strings.common.saved);
+  });
+  return (
+    <Screen
+      title={words.title}
+      footer={
+        <Button label={strings.common.save} busy={form.formState.isSubmitting} onPress={submit} />
+      }
+    >
+      {!community.timeZoneConfirmed && (
+        <Notice tone="caution" icon="clock" text={words.confirmZone} />
+      )}
+      <FormProvider {...form}>
+        <NationFields />
+      </FormProvider>
+      <Bound control={form.control} name="logoKey">
+        {(field) => (
+          <FileField label={words.logo} accepts="image" {...field} value={field.value ?? null} />
+        )}
+      </Bound>
+    </Screen>
+  );
+}
 
 export function NationSettingsScreen(): ReactElement {
-  return <Screen title="NationSettings">{null}</Screen>;
+  const query = useQuery({ ...communityQuery, staleTime: 0 });
+  if (query.data) return <NationForm community={query.data} />;
+  return (
+    <Screen title={words.title}>
+      <NotLoaded query={query} />
+    </Screen>
+  );
 }
