@@ -22,6 +22,21 @@ module.exports = {
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     [
+      "expo-calendar",
+      {
+        calendarPermission: "Events that you choose are added to your calendar.",
+        remindersPermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Photos that you choose are sent to the band office.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
       "expo-splash-screen",
       { image: "./assets/mark.png", imageWidth: 200, backgroundColor: INDIGO },
     ],

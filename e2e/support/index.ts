@@ -80,7 +80,7 @@ function findLayoutFaults() {
  * SCREENSHOT_DIR set, it also saves a picture there.
  */
 export async function checkScreen(page, name) {
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+  await expect(page.getByRole("progressbar", { name: "Loading", exact: true })).toHaveCount(0);
   await page.evaluate(() =>
     Promise.allSettled([
       document.fonts.ready,

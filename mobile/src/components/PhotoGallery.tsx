@@ -1,3 +1,50 @@
-// PLACEHOLDER
-import type { Picture } from "@tribal-news/contract";
-export const PhotoGallery = (_props: { pictures: Picture[] }): null => null;
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { strings } from "../i18n/en";
+import { Icon } from "./Icon";
+import { Photo, type Pictured, shapeOf } from "./Photo";
+import { styles } from "./PhotoGallery.styles";
+import { PhotoViewer } from "./PhotoViewer";
+import { Touchable } from "./Touchable";
+
+const TALLEST_SHAPE = 0.7;
+const WIDEST_SHAPE = 3;
+
+/** The first photo large and the rest two to a row. Each opens full screen. */
+export function PhotoGallery({ pictures }: { pictures: Pictured[] }): ReactElement | null {
+  const [opened, setOpened] = useState<number | null>(null);
+  if (pictures.length === 0) return null;
+  return (
+    <View style={styles.grid}>
+      {pictures.map((picture, index) => {
+        const isLead = index === 0;
+        const isAloneInRow = index % 2 === 1 && index === pictures.length - 1;
+        const leadShape = Math.min(WIDEST_SHAPE, Math.max(TALLEST_SHAPE, shapeOf(picture)));
+        const name = strings.media.photoNumber(index + 1, pictures.length);
+        return (
+          <Touchable
+            key={picture.key}
+            label={strings.media.enlarge(name, picture.alt)}
+            onPress={() => setOpened(index)}
+            style={[styles.tile, isLead ? styles.lead : styles.half]}
+          >
+            <Photo
+              picture={picture}
+              width={isLead || isAloneInRow ? 960 : 480}
+              fit={picture.width ? "cover" : "contain"}
+              style={{ width: "100%", aspectRatio: isLead ? leadShape : isAloneInRow ? 2 : 4 / 3 }}
+            />
+            {isLead && (
+              <View style={styles.corner}>
+                <Icon name="expand" size={13} tone="onBrand" />
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+      {opened !== null && (
+        <PhotoViewer pictures={pictures} first={opened} onClose={() => setOpened(null)} />
+      )}
+    </View>
+  );
+}

@@ -7,6 +7,7 @@ import { strings } from "../i18n/en";
 import { returnToSignIn } from "../navigations/signInFlow";
 import { expireSession, onOwnerChange, type OwnerListener, restoreAccount } from "../store/account";
 import { startCourier } from "../store/courier";
+import { openFiles, watchDownloads } from "../store/keptFiles";
 import { loadOutbox } from "../store/outbox";
 import { currentUser, GUEST } from "../store/session";
 import { showToast } from "../utils/toast";
@@ -15,6 +16,7 @@ import { watchConnection } from "./watchConnection";
 /** Each loads the new owner's things from the phone, or clears the last one's. None may use the network. */
 const OWNER_LISTENERS: OwnerListener[] = [
   loadOutbox,
+  openFiles,
   () => tagCrashReports(currentUser()?.id ?? null),
   (owner, previous) => {
     if (owner === GUEST && previous !== null) returnToSignIn();
@@ -22,7 +24,7 @@ const OWNER_LISTENERS: OwnerListener[] = [
 ];
 
 /** Each starts once the account is restored, and returns how to stop. */
-const SERVICES: (() => () => void)[] = [watchConnection, startCourier];
+const SERVICES: (() => () => void)[] = [watchConnection, startCourier, watchDownloads];
 
 /** Readies the app from what is on the phone alone. Resolves to how to shut it down. */
 export async function startApp(): Promise<() => void> {

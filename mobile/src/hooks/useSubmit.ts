@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { type FieldValues, get, type Path, type UseFormReturn } from "react-hook-form";
 import { CallFailure } from "../api/failure";
 import { strings } from "../i18n/en";
+import { uploadsUnderWay } from "../store/uploads";
 import { showToast, toastFailure } from "../utils/toast";
 
 /**
@@ -37,6 +38,7 @@ export function useSubmit<Values extends FieldValues, Checked = Values>(
 
   return async () => {
     if (isSending.current) return;
+    if (uploadsUnderWay.size > 0) return showToast(strings.media.stillSending);
     isSending.current = true;
     await form
       .handleSubmit(attempt, askForAnotherLook)()

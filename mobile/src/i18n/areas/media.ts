@@ -1,1 +1,60 @@
-export const media = {};
+export const media = {
+  types: {
+    "application/pdf": "PDF",
+    "image/jpeg": "JPEG",
+    "image/png": "PNG",
+    "image/webp": "WebP",
+  },
+  kilobytes: (count: string) => `${count} KB`,
+  megabytes: (count: string) => `${count} MB`,
+
+  download: "Download",
+  downloading: "Downloading",
+  downloadFailed: "Download failed, retry",
+  keptHere: "Opens with no signal",
+  open: "Open",
+  share: "Share",
+  print: "Print",
+  cannotOpen: "This could not be opened on this device.",
+  linkCopied: "Copied. Paste it where you want to share it.",
+
+  photoNumber: (number: number, count: number) =>
+    count > 1 ? `Photo ${number} of ${count}` : "Photo",
+  enlarge: (photo: string, alt: string) =>
+    [`Enlarge ${photo.toLowerCase()}`, alt].filter(Boolean).join(": "),
+  photoNotLoaded: "Photo not loaded",
+  previousPhoto: "Previous photo",
+  nextPhoto: "Next photo",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+
+  chooseFile: "Choose a file",
+  choosePhoto: "Choose a photo",
+  addPhotos: "Add photos",
+  actionFor: (action: string, label: string) => `${action}: ${label}`,
+  remove: "Remove",
+  moveUp: "Move up",
+  attachedFile: "Attached file",
+  describe: (photo: string) => `Describe ${photo.toLowerCase()}`,
+  describeHint: "Read aloud to people who cannot see it.",
+  photoLimit: (count: number) => `A post holds up to ${count} photos.`,
+  sending: "Sending",
+  stillSending: "A file is still being sent. Wait for it, or cancel it.",
+  sendFailed: "The file was not sent. Check your signal and try again.",
+  tooLarge: (size: string, limit: string) => `This file is ${size}. The limit is ${limit}.`,
+  notOfType: (types: string[]) => `Choose one of these types of file: ${types.join(", ")}.`,
+  unreadablePhoto: "This photo could not be read. If it is a HEIC, save it as a JPEG first.",
+  pickerFailed: "The file could not be opened. Try another one.",
+  aboutFile: (name: string, problem: string) => `${name}: ${problem}`,
+
+  calendar: {
+    added: "Added to your calendar",
+    updated: "Already in your calendar, and up to date",
+    saved: "Event saved. Open the file to add it to your calendar.",
+    denied: "To add events, let this app use your calendar.",
+    noCalendar: "This phone has no calendar to add to. Set one up in its Calendar app.",
+    failed: "The event could not be added to your calendar.",
+    openSettings: "Open settings",
+    cancelled: (title: string) => `Cancelled: ${title}`,
+  },
+};

@@ -1,0 +1,1 @@
+module.exports = { getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) };

@@ -1,0 +1,3 @@
+module.exports = {
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+};

@@ -1,0 +1,1 @@
+module.exports = { startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) };
