@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "../hooks/useReducedMotion";
@@ -15,11 +21,19 @@ export interface BottomSheetProps {
   onClose: () => void;
   /** The fixed button row. */
   footer?: ReactNode;
+  /** Wraps the sheet. A gesture root must sit inside the modal, and above its scrolling. */
+  root?: ComponentType<PropsWithChildren>;
   children?: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({
+  title,
+  onClose,
+  footer,
+  root: Root = Fragment,
+  children,
+}: BottomSheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const buttons = footer && <View style={styles.footer}>{footer}</View>;
   return (
@@ -30,25 +44,27 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
       animationType={useReducedMotion() ? "none" : "fade"}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: top + space.lg }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[shared.column, styles.sheet, { paddingBottom: bottom }]}>
-          <View style={[shared.row, styles.header]}>
-            <AppText level={2} variant="heading" style={shared.fill}>
-              {title}
-            </AppText>
-            <RoundButton onLight icon="times" label={strings.common.close} onPress={onClose} />
+      <Root>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, { paddingTop: top + space.lg }]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[shared.column, styles.sheet, { paddingBottom: bottom }]}>
+            <View style={[shared.row, styles.header]}>
+              <AppText level={2} variant="heading" style={shared.fill}>
+                {title}
+              </AppText>
+              <RoundButton onLight icon="times" label={strings.common.close} onPress={onClose} />
+            </View>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <View style={styles.content}>{children}</View>
+              {hasLargeText && buttons}
+            </ScrollView>
+            {!hasLargeText && buttons}
           </View>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View style={styles.content}>{children}</View>
-            {hasLargeText && buttons}
-          </ScrollView>
-          {!hasLargeText && buttons}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Root>
       {/* A modal covers the app's own toasts. */}
       <ToastHost />
     </Modal>

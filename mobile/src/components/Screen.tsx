@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { strings } from "../i18n/en";
@@ -20,12 +20,14 @@ interface ScreenProps extends Omit<HeaderBandProps, "leading"> {
   layout?: "page" | "bleed" | "list";
   /** Buttons held at the bottom, above the keyboard. With large text they end the page instead. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 export function Screen({
   layout = "page",
   footer,
+  scrollRef,
   children,
   ...header
 }: ScreenProps): ReactElement {
@@ -61,7 +63,7 @@ export function Screen({
         {layout === "list" ? (
           <View style={shared.fill}>{children}</View>
         ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
             <View style={[shared.column, layout === "page" && shared.page]}>{children}</View>
             {footerScrolls && buttons}
           </ScrollView>

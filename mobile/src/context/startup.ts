@@ -8,6 +8,8 @@ import { returnToSignIn } from "../navigations/signInFlow";
 import { expireSession, onOwnerChange, type OwnerListener, restoreAccount } from "../store/account";
 import { startCourier } from "../store/courier";
 import { openFiles, watchDownloads } from "../store/keptFiles";
+import { loadDrafts } from "../store/drafts";
+import { startDraftSync } from "../store/draftSync";
 import { loadOutbox } from "../store/outbox";
 import { currentUser, GUEST } from "../store/session";
 import { showToast } from "../utils/toast";
@@ -16,6 +18,7 @@ import { watchConnection } from "./watchConnection";
 /** Each loads the new owner's things from the phone, or clears the last one's. None may use the network. */
 const OWNER_LISTENERS: OwnerListener[] = [
   loadOutbox,
+  loadDrafts,
   openFiles,
   () => tagCrashReports(currentUser()?.id ?? null),
   (owner, previous) => {

@@ -1,7 +1,11 @@
+import { countUnsentDrafts } from "./drafts";
 import { useOutbox } from "./outbox";
 
 /** Each says how many of its things exist only on this phone. */
-const COUNTERS: (() => number | Promise<number>)[] = [() => useOutbox.getState().errands.length];
+const COUNTERS: (() => number | Promise<number>)[] = [
+  () => useOutbox.getState().errands.length,
+  countUnsentDrafts,
+];
 
 /** What signing out would lose. */
 export async function countUnsentWork(): Promise<number> {

@@ -1,7 +1,22 @@
-// PLACEHOLDER
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { managedFormQuery } from "../../api/managedForms";
+import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
+import { strings } from "../../i18n/en";
+import type { ScreenProps } from "../../navigations/routes";
+import { Builder } from "./Builder";
 
-export function FormBuilderScreen(): ReactElement {
-  return <Screen title="FormBuilder">{null}</Screen>;
+export function FormBuilderScreen({ route }: ScreenProps<"FormBuilder">): ReactElement {
+  const id = route.params?.id;
+  const query = useQuery({ ...managedFormQuery(id ?? ""), enabled: id !== undefined });
+  // A cached copy could be older than a colleague's edit, which saving would then undo.
+  if (id && !(query.data && query.isFetchedAfterMount)) {
+    return (
+      <Screen title={strings.forms.console.editForm}>
+        <NotLoaded query={query} />
+      </Screen>
+    );
+  }
+  return <Builder key={id} stored={query.data} />;
 }

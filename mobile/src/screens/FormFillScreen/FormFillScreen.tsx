@@ -1,7 +1,54 @@
-// PLACEHOLDER
-import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+import type { Submission } from "@tribal-news/contract";
+import { type ReactElement, useState } from "react";
+import { hasStatus } from "../../api/failure";
+import { fetchForm, formsQuery } from "../../api/forms";
+import { FLEETING } from "../../api/serverCache";
+import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
+import { strings } from "../../i18n/en";
+import type { ScreenProps } from "../../navigations/routes";
+import { isRivalled, unsentDraft, useDrafts } from "../../store/drafts";
+import { FormEditor } from "./FormEditor";
+import { ReadOnlyForm } from "./ReadOnlyForm";
+import { Receipt } from "./Receipt";
+import { RivalChoice } from "./RivalChoice";
 
-export function FormFillScreen(): ReactElement {
-  return <Screen title="FormFill">{null}</Screen>;
+const words = strings.forms;
+
+export function FormFillScreen({ route }: ScreenProps<"FormFill">): ReactElement {
+  const { id } = route.params;
+  const [receipt, setReceipt] = useState<Submission | null>(null);
+  const list = useQuery(formsQuery);
+  const listed = list.data?.find((form) => form.id === id);
+  // The list leaves out closed forms that the server knows of no work on.
+  const unlisted = useQuery({
+    queryKey: [FLEETING, "form", id],
+    queryFn: () => fetchForm(id),
+    enabled: !listed && list.isFetched,
+  });
+  const hasUnsent = useDrafts(({ unsent }) => id in unsent);
+  const hasRival = useDrafts(({ refusals }) => isRivalled(refusals[id]));
+  const isWithdrawn = !listed && hasStatus(unlisted.error, 404);
+  const kept = hasUnsent ? unsentDraft(id)?.form : undefined;
+  const form =
+    listed ??
+    (isWithdrawn ? undefined : unlisted.data) ??
+    (kept && { ...kept, draft: null, submission: null });
+
+  if (receipt?.formId === id)
+    return <Receipt submission={receipt} onEdit={() => setReceipt(null)} />;
+  if (!form) {
+    return (
+      <Screen title={words.oneForm}>
+        <NotLoaded query={unlisted} />
+      </Screen>
+    );
+  }
+  if (isWithdrawn) return <ReadOnlyForm form={form} notice={words.fill.withdrawn} />;
+  if (!form.open) return <ReadOnlyForm form={form} notice={words.fill.closed} />;
+  if (hasRival) return <RivalChoice form={form} />;
+  // Values are held by position, so changed questions start the editor again from the draft.
+  const key = JSON.stringify([id, form.fields]);
+  return <FormEditor key={key} form={form} onSubmitted={setReceipt} />;
 }

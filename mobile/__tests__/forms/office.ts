@@ -1,0 +1,26 @@
+import { goTo, openApp, screen, startStandIn } from "../support/app";
+
+export const NAME = { key: "name", label: "Your name", type: "text", required: true };
+export const SIZE = { key: "size", label: "Size", type: "choice", options: ["M", "XL"] };
+
+/** A community with one form. `fill` opens the app as its member, on that form. */
+export async function officeWith(changes = {}) {
+  const standIn = await startStandIn();
+  const admin = await standIn.join({ role: "admin" });
+  const member = await standIn.join({ name: "Wren Sampleton" });
+  const { id } = await admin.post("/admin/forms", {
+    title: "Jacket order",
+    fields: [NAME, SIZE],
+    requiresSignature: false,
+    audienceGroupIds: [],
+    open: true,
+    ...changes,
+  });
+  const path = `/forms/${id}`;
+  async function fill() {
+    await openApp({ as: member });
+    await goTo("FormFill", { id });
+    await screen.findByText("Jacket order");
+  }
+  return { standIn, admin, member, id, path, fill, onServer: () => member.get(path) };
+}
