@@ -19,5 +19,6 @@ export function feedQuery(filter: FeedFilter): PagedOptions<FeedPage> {
  */
 export const alertsQuery = queryOptions({
   queryKey: ["alerts"],
-  queryFn: async () => (await http.get<FeedPage>("/feed")).alerts,
+  // Every chip's first page carries the alerts, and the one for forms is the lightest.
+  queryFn: async () => (await http.get<FeedPage>("/feed", { category: "form" })).alerts,
 });

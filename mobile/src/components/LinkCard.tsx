@@ -4,7 +4,8 @@ import { shared } from "../styles/shared";
 import { hasLargeText } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { Pill, type PillProps } from "./Pill";
+import type { PillProps } from "./Pill";
+import { PillRow } from "./PillRow";
 import { Touchable } from "./Touchable";
 
 interface LinkCardProps {
@@ -28,13 +29,7 @@ export function LinkCard({
     <Touchable label={label} onPress={onPress} style={[shared.card, shared.row]}>
       {icon && !hasLargeText && <Icon name={icon} />}
       <View style={[shared.fill, shared.tightStack]}>
-        {pills.length > 0 && (
-          <View style={shared.wrap}>
-            {pills.map((pill) => (
-              <Pill key={pill.label} {...pill} />
-            ))}
-          </View>
-        )}
+        {pills.length > 0 && <PillRow pills={pills} />}
         <AppText variant="strong">{title}</AppText>
         {detail ? (
           <AppText variant="small" tone="secondary">

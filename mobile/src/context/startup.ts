@@ -11,9 +11,11 @@ import { openFiles, watchDownloads } from "../store/keptFiles";
 import { loadDrafts } from "../store/drafts";
 import { startDraftSync } from "../store/draftSync";
 import { loadOutbox } from "../store/outbox";
+import { watchPosts } from "../store/postsOnPhone";
 import { currentUser, GUEST } from "../store/session";
 import { showToast } from "../utils/toast";
 import { watchConnection } from "./watchConnection";
+import { watchLive } from "./watchLive";
 
 /** Each loads the new owner's things from the phone, or clears the last one's. None may use the network. */
 const OWNER_LISTENERS: OwnerListener[] = [
@@ -27,7 +29,14 @@ const OWNER_LISTENERS: OwnerListener[] = [
 ];
 
 /** Each starts once the account is restored, and returns how to stop. */
-const SERVICES: (() => () => void)[] = [watchConnection, startCourier, watchDownloads];
+const SERVICES: (() => () => void)[] = [
+  watchConnection,
+  watchLive,
+  startCourier,
+  startDraftSync,
+  watchPosts,
+  watchDownloads,
+];
 
 /** Readies the app from what is on the phone alone. Resolves to how to shut it down. */
 export async function startApp(): Promise<() => void> {

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactElement, useState } from "react";
-import { enableScreens } from "react-native-screens";
+import { hideCoveredScreens } from "../device/coveredScreens";
 import { useCommunity } from "../hooks/useCommunity";
 import { useReducedMotion } from "../hooks/useReducedMotion";
 import { strings } from "../i18n/en";
@@ -13,8 +13,7 @@ import { ScreenGate } from "./ScreenGate";
 import { dropAbandonedAction } from "./signInFlow";
 import { STACK_SCREENS } from "./stackScreens";
 
-// On the web too, so that tabs out of sight are out of the keyboard's way.
-enableScreens();
+hideCoveredScreens();
 
 const Stack = createNativeStackNavigator<StackParams>();
 const THEME = {

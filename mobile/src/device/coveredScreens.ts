@@ -1,0 +1,2 @@
+/** Phones do this by themselves. */
+export function hideCoveredScreens(): void {}
