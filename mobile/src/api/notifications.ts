@@ -1,0 +1,45 @@
+import type { InfiniteData } from "@tanstack/react-query";
+import type { InboxItem, InboxPage } from "@tribal-news/contract";
+import { currentUser } from "../store/session";
+import { http } from "./http";
+import { pagedQuery } from "./paged";
+import { refreshQueries, serverCache } from "./serverCache";
+
+export const INBOX_KEY = ["inbox"] as const;
+
+export const inboxQuery = pagedQuery<InboxPage>(INBOX_KEY, "/notifications");
+
+export const fetchInboxPage = (cursor: string | null): Promise<InboxPage> =>
+  http.get("/notifications", { cursor });
+
+/** A guest has no read marks, so nothing is unread for them. */
+export const isUnread = (item: InboxItem): boolean => item.readAt === null && !!currentUser();
+
+function showAsRead(id: string): void {
+  serverCache.setQueryData<InfiniteData<InboxPage>>(INBOX_KEY, (data) => {
+    if (!data?.pages.some((page) => page.items.some((item) => item.id === id && isUnread(item))))
+      return undefined;
+    const readAt = new Date().toISOString();
+    const pages = data.pages.map((page) => ({
+      ...page,
+      unread: Math.max(0, page.unread - 1),
+      items: page.items.map((item) => (item.id === id ? { ...item, readAt } : item)),
+    }));
+    return { ...data, pages };
+  });
+}
+
+/** Shows at once. If the server never hears of it, the item is unread again at the next check. */
+export async function markRead(id: string): Promise<void> {
+  if (!currentUser()) return;
+  showAsRead(id);
+  await http.post(`/notifications/${id}/read`).then(
+    () => refreshQueries(INBOX_KEY),
+    () => {},
+  );
+}
+
+export async function markReadThrough(throughId: string): Promise<void> {
+  await http.post("/notifications/read-all", { throughId });
+  await refreshQueries(INBOX_KEY);
+}

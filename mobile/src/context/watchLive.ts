@@ -1,0 +1,87 @@
+import { focusManager } from "@tanstack/react-query";
+import { type LiveEventType, MINUTE, SECOND } from "@tribal-news/contract";
+import debounce from "lodash.debounce";
+import { communityQuery } from "../api/community";
+import { FORMS_KEY } from "../api/forms";
+import { openLiveStream } from "../api/live";
+import { MANAGED_FORMS_KEY } from "../api/managedForms";
+import { INBOX_KEY } from "../api/notifications";
+import { refreshPosts } from "../api/posts";
+import { refreshProfile } from "../api/profile";
+import { refreshQueries, serverCache } from "../api/serverCache";
+import { TICKETS_KEY } from "../api/tickets";
+import { onOwnerChange } from "../store/account";
+import { onReconnect } from "../store/connection";
+
+const POLL_INTERVAL = MINUTE;
+/** One write sends several events, which should cost one round of fetches. */
+const GATHER = 0.05 * SECOND;
+
+type Refresh = () => Promise<unknown>;
+
+const refreshInbox: Refresh = () => refreshQueries(INBOX_KEY);
+const refreshAll: Refresh = () => serverCache.invalidateQueries();
+
+// An Inbox item follows the post that it is about.
+const REFRESHES: Record<LiveEventType, Refresh[]> = {
+  post: [refreshPosts, refreshInbox],
+  alert: [refreshPosts, refreshInbox],
+  notification: [refreshInbox],
+  form: [() => refreshQueries(FORMS_KEY, MANAGED_FORMS_KEY)],
+  request: [() => refreshQueries(["requests"])],
+  ticket: [() => refreshQueries(TICKETS_KEY)],
+  community: [() => refreshQueries(communityQuery.queryKey)],
+  account: [refreshProfile, refreshAll],
+  resync: [refreshProfile, refreshAll],
+  heartbeat: [],
+};
+
+/** Keeps what is on screen in step with the server. Returns how to stop. */
+export function watchLive(): () => void {
+  const due = new Set<Refresh>();
+  const flush = debounce(catchUp, GATHER, { maxWait: GATHER });
+  let isStopped = false;
+
+  async function catchUp(): Promise<void> {
+    const refreshes = [...due];
+    due.clear();
+    const runAll = (): Promise<unknown> => Promise.allSettled(refreshes.map((run) => run()));
+    // React Query lets a first load finish instead of restarting it, and its reply may be too old.
+    const firstLoads = serverCache.isFetching({ predicate: ({ state }) => !state.dataUpdatedAt });
+    await runAll();
+    if (firstLoads > 0 && !isStopped) await runAll();
+  }
+
+  function hear({ type }: { type: LiveEventType }): void {
+    // A newer server may send types that this app does not know.
+    for (const refresh of REFRESHES[type] ?? []) due.add(refresh);
+    if (due.size > 0) void flush();
+  }
+
+  let stream = openLiveStream(hear);
+  function reopen(): void {
+    stream.close();
+    stream = openLiveStream(hear);
+  }
+
+  // For proxies that block the stream, and for fetches that failed while it stayed open.
+  const poll = setInterval(() => {
+    if (!focusManager.isFocused()) return;
+    if (!stream.isFlowing()) hear({ type: "resync" });
+    else void serverCache.refetchQueries({ type: "active", predicate: (q) => !!q.state.error });
+  }, POLL_INTERVAL);
+  const stops = [
+    onOwnerChange(reopen),
+    onReconnect(() => stream.isFlowing() || reopen()),
+    // A phone drops a sleeping app's connections without telling it.
+    focusManager.subscribe((isFocused) => isFocused && reopen()),
+  ];
+
+  return () => {
+    isStopped = true;
+    stops.forEach((stop) => stop());
+    clearInterval(poll);
+    flush.cancel();
+    stream.close();
+  };
+}
