@@ -1,4 +1,4 @@
-import type { AccessChange, Group, Page, User } from "@tribal-news/contract";
+import type { AccessChange, Group, Page, Role, User } from "@tribal-news/contract";
 import { adoptProfile } from "../store/account";
 import { groupsQuery } from "./groups";
 import { http } from "./http";
@@ -7,8 +7,8 @@ import { ADMIN, refreshQueries } from "./serverCache";
 
 const DIRECTORY_KEY = [ADMIN, "directory"];
 
-export function directoryQuery(q: string): PagedOptions<Page<User>> {
-  return pagedQuery<Page<User>>([...DIRECTORY_KEY, q], "/admin/users", { q });
+export function directoryQuery(q: string, role?: Role): PagedOptions<Page<User>> {
+  return pagedQuery<Page<User>>([...DIRECTORY_KEY, q, role], "/admin/users", { q, role });
 }
 
 const refreshDirectory = (): Promise<void> => refreshQueries(DIRECTORY_KEY, groupsQuery.queryKey);

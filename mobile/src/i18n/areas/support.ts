@@ -1,1 +1,4 @@
-export const support = {};
+export const support = {
+  choosePerson: "Choose a person",
+  changePerson: "Choose someone else",
+};

@@ -1,0 +1,107 @@
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import type { Role, User } from "@tribal-news/contract";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { directoryQuery } from "../api/memberships";
+import { itemsOf } from "../api/paged";
+import { useSettledValue } from "../hooks/useSettledValue";
+import { strings } from "../i18n/en";
+import { shared } from "../styles/shared";
+import { AppText } from "./AppText";
+import { BottomSheet } from "./BottomSheet";
+import { Button } from "./Button";
+import { FieldFrame, type FieldProps } from "./FieldFrame";
+import { LinkCard } from "./LinkCard";
+import { NotLoaded } from "./NotLoaded";
+import { TextField } from "./TextField";
+
+const words = strings.office.people;
+
+interface PersonSheetProps {
+  title: string;
+  role?: Role;
+  onChoose: (person: User) => void;
+  onClose: () => void;
+}
+
+function PersonSheet({ role, onChoose, ...sheet }: PersonSheetProps): ReactElement {
+  const [typed, setTyped] = useState("");
+  const query = useInfiniteQuery({
+    ...directoryQuery(useSettledValue(typed), role),
+    placeholderData: keepPreviousData,
+  });
+  const people = itemsOf(query.data);
+  return (
+    <BottomSheet {...sheet}>
+      <TextField
+        label={words.search}
+        value={typed}
+        onChange={setTyped}
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {!query.data && <NotLoaded query={query} />}
+      {query.data && people.length === 0 && <AppText>{words.noneFoundHint}</AppText>}
+      {people.map((person) => (
+        <LinkCard
+          key={person.id}
+          title={person.name}
+          detail={person.email}
+          onPress={() => onChoose(person)}
+        />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          look="text"
+          label={strings.common.showMore}
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+/** Searches the directory for one person, of `role` if given. Its value is their id. */
+export function PersonField(props: FieldProps<string | null> & { role?: Role }): ReactElement {
+  const { value, onChange, role, disabled, ...frame } = props;
+  const [isOpen, setOpen] = useState(false);
+  const [person, setPerson] = useState<User | null>(null);
+  const action = value ? strings.support.changePerson : strings.support.choosePerson;
+
+  function choose(chosen: User): void {
+    setPerson(chosen);
+    setOpen(false);
+    onChange(chosen.id);
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      {person?.id === value && (
+        <View style={shared.card}>
+          <AppText variant="strong">{person.name}</AppText>
+          <AppText variant="small" tone="secondary">
+            {person.email}
+          </AppText>
+        </View>
+      )}
+      <Button
+        look="outlined"
+        icon="user"
+        label={action}
+        spokenLabel={strings.media.actionFor(action, frame.label)}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <PersonSheet
+          title={frame.label}
+          role={role}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
