@@ -1,10 +1,12 @@
 import { countUnsentDrafts } from "./drafts";
+import { countEditorDrafts } from "./editorDrafts";
 import { useOutbox } from "./outbox";
 
 /** Each says how many of its things exist only on this phone. */
 const COUNTERS: (() => number | Promise<number>)[] = [
   () => useOutbox.getState().errands.length,
   countUnsentDrafts,
+  countEditorDrafts,
 ];
 
 /** What signing out would lose. */

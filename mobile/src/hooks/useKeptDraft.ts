@@ -1,0 +1,54 @@
+import { useEffect } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { strings } from "../i18n/en";
+import { editorDrafts } from "../store/editorDrafts";
+import { showToast } from "../utils/toast";
+
+/** The values that differ from those that the form opened with. */
+export function changedValues(values: FieldValues, defaults: FieldValues = {}): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaults[name]),
+    ),
+  );
+}
+
+/**
+ * Keeps a form's changes on the phone under `id`, and restores them when it opens again. Only changed
+ * fields are kept, so the rest follow the server. Call `discard` once they are sent or unwanted.
+ */
+export function useKeptDraft<Values extends FieldValues, Checked = Values>(
+  form: UseFormReturn<Values, unknown, Checked>,
+  id: string,
+): { discard(): Promise<void> } {
+  useEffect(() => {
+    const drafts = editorDrafts();
+    const changes = (): FieldValues =>
+      changedValues(form.getValues(), form.formState.defaultValues);
+    let isOpen = true;
+    let written = "{}";
+
+    function keep(): void {
+      const changed = changes();
+      const text = JSON.stringify(changed);
+      if (text === written) return;
+      written = text;
+      (text === "{}" ? drafts.remove(id) : drafts.write(id, changed)).catch(() =>
+        showToast(strings.common.storageFull, { tone: "problem" }),
+      );
+    }
+
+    void drafts.read(id).then((kept) => {
+      if (!kept || !isOpen) return;
+      // Whatever was typed while the phone was being read wins.
+      form.reset({ ...form.getValues(), ...kept, ...changes() }, { keepDefaultValues: true });
+    });
+    const unsubscribe = form.subscribe({ formState: { values: true }, callback: keep });
+    return () => {
+      isOpen = false;
+      unsubscribe();
+    };
+  }, [form, id]);
+
+  return { discard: () => editorDrafts().remove(id) };
+}
