@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { serverCache } from "./src/api/serverCache";
+import { EmergencyTakeover } from "./src/components/EmergencyTakeover";
 import { ToastHost } from "./src/components/ToastHost";
 import { ClockProvider } from "./src/context/ClockProvider";
 import { StartupGate } from "./src/context/StartupGate";
@@ -16,6 +17,7 @@ export function App(): ReactElement {
         <StartupGate>
           <ClockProvider>
             <RootNavigator />
+            <EmergencyTakeover />
           </ClockProvider>
         </StartupGate>
         <ToastHost />

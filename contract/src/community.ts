@@ -45,3 +45,7 @@ export const serverStatusSchema = z.object({
   mailDelayed: z.boolean(),
 });
 export type ServerStatus = z.infer<typeof serverStatusSchema>;
+
+/** The link that dials a phone number, less any extension. */
+export const dialLink = (phone: string): string =>
+  `tel:${phone.replace(/[a-z].*/i, "").replace(/[^+\d]/g, "")}`;

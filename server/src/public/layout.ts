@@ -6,6 +6,7 @@ import {
   type Post,
   publicPostUrl,
   spokenTime,
+  dialLink,
 } from "@tribal-news/contract";
 import { Markup, markup, type Part } from "./markup";
 import { STYLE } from "./style";
@@ -30,8 +31,7 @@ export const standingOf = (alert: AlertState): string =>
 export const pathOf = (post: Post): string => publicPostUrl("", post.id);
 
 export const callLink = ({ phone }: Community): Part =>
-  phone &&
-  markup`<a href="tel:${/[+\d][\d\s().-]*/.exec(phone)?.[0].replace(/[^+\d]/g, "")}">Call the band office</a>`;
+  phone && markup`<a href="${dialLink(phone)}">Call the band office</a>`;
 
 const alertLink = (post: Post): Part =>
   post.alert &&

@@ -1,0 +1,68 @@
+import { alertAdvice, alertStanding, type AlertState } from "@tribal-news/contract";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useClock } from "../context/ClockProvider";
+import { strings } from "../i18n/en";
+import { shared } from "../styles/shared";
+import { colours } from "../styles/tokens";
+import { unconfirmedEnd } from "../utils/alertWords";
+import { dotted } from "../utils/postWords";
+import { capitalised, formatMoment } from "../utils/when";
+import { lookOf } from "./alertLook";
+import { styles } from "./AlertSummary.styles";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+
+const { alerts } = strings;
+
+interface AlertSummaryProps {
+  title: string;
+  alert: AlertState;
+  /** When the server last confirmed this. */
+  checkedAt?: number;
+}
+
+/** How an alert stands and what to do. Once it has ended, its instructions are no longer shown. */
+export function AlertSummary({ title, alert, checkedAt }: AlertSummaryProps): ReactElement {
+  const clock = useClock();
+  const { ending, expiresAt, area } = alert;
+  const { icon, ground, ink, accent } = lookOf(alert);
+  const standing = alertStanding(alert);
+  const asOf = checkedAt ? alerts.asOf(formatMoment(checkedAt, clock)) : null;
+  const where = area ? dotted(area, asOf) : asOf && capitalised(asOf);
+  const until =
+    unconfirmedEnd(alert, clock) ??
+    (!ending && expiresAt ? alerts.until(formatMoment(expiresAt, clock)) : null);
+  const lastWord = ending && alert.updates.find((update) => update.ending)?.text;
+  return (
+    <>
+      <View style={[styles.banner, { backgroundColor: ground }]}>
+        <View style={[shared.row, styles.standing]}>
+          <Icon name={icon} size={14} tone={ink} />
+          <AppText variant="smallStrong" tone={ink} style={shared.shrink}>
+            {dotted(standing, ending ? alerts.ended : alerts.inEffect).toUpperCase()}
+          </AppText>
+        </View>
+        <AppText level={2} variant="title" tone={ink}>
+          {title}
+        </AppText>
+        {where && (
+          <AppText variant="small" tone={ink}>
+            {where}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.advice, { borderColor: colours[accent] }]}>
+        <AppText level={3} variant="strong">
+          {ending ? alertAdvice(alert) : alerts.whatToDo}
+        </AppText>
+        {(!ending || lastWord) && (
+          <AppText selectable variant="lead">
+            {ending ? lastWord : alert.instructions}
+          </AppText>
+        )}
+        {until && <AppText variant="smallStrong">{until}</AppText>}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { AlertState } from "@tribal-news/contract";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useClock } from "../context/ClockProvider";
+import { strings } from "../i18n/en";
+import { shared } from "../styles/shared";
+import { stepsOf } from "../utils/alertWords";
+import { dotted } from "../utils/postWords";
+import { capitalised, formatMoment } from "../utils/when";
+import { lookOf } from "./alertLook";
+import { styles } from "./AlertTimeline.styles";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+
+interface AlertTimelineProps {
+  alert: AlertState;
+  sentAt: string;
+}
+
+/** Nothing, until something has happened since the alert was sent. */
+export function AlertTimeline({ alert, sentAt }: AlertTimelineProps): ReactElement | null {
+  const clock = useClock();
+  const steps = stepsOf(alert, sentAt);
+  if (steps.length === 1) return null;
+  return (
+    <View style={shared.stack}>
+      <AppText level={3} variant="strong">
+        {strings.alerts.updates}
+      </AppText>
+      <View role="list">
+        {steps.map((step, index) => (
+          <View key={step.key} role="listitem" style={styles.step}>
+            <View style={styles.rail}>
+              <Icon name={lookOf(step).icon} size={16} tone={lookOf(step).accent} />
+              {index < steps.length - 1 && <View style={styles.line} />}
+            </View>
+            <View style={styles.words}>
+              <AppText variant="smallStrong" tone="secondary">
+                {dotted(capitalised(formatMoment(step.at, clock)), step.change)}
+              </AppText>
+              {step.text && <AppText selectable>{step.text}</AppText>}
+            </View>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

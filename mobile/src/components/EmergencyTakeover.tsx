@@ -1,0 +1,55 @@
+import { type ReactElement, useEffect, useEffectEvent } from "react";
+import { AccessibilityInfo, Keyboard, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { buzz } from "../device/haptics";
+import { TopLayer } from "../device/TopLayer";
+import { useNewEmergency } from "../hooks/useNewEmergency";
+import { strings } from "../i18n/en";
+import { navigator } from "../navigations/routes";
+import { shared } from "../styles/shared";
+import { AlertSummary } from "./AlertSummary";
+import { Button } from "./Button";
+import { styles } from "./EmergencyTakeover.styles";
+
+const { alerts } = strings;
+
+/** A new emergency, over whatever is open. The screen beneath keeps what was typed in it. */
+export function EmergencyTakeover(): ReactElement | null {
+  const { post, dismiss } = useNewEmergency();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const raise = useEffectEvent(() => {
+    if (!post?.alert) return;
+    Keyboard.dismiss();
+    buzz();
+    AccessibilityInfo.announceForAccessibility(
+      alerts.announcement(post.title, post.alert.instructions),
+    );
+  });
+  useEffect(() => raise(), [post?.id]);
+  if (!post?.alert) return null;
+
+  const open = (): void => {
+    dismiss();
+    navigator.navigate("PostDetail", { id: post.id });
+  };
+  return (
+    <TopLayer label={alerts.takeover} onClose={dismiss}>
+      <View style={[styles.cover, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        <ScrollView
+          key={post.id}
+          tabIndex={0}
+          style={styles.page}
+          contentContainerStyle={[shared.column, styles.content, { paddingBottom: bottom }]}
+        >
+          <View>
+            <AlertSummary title={post.title} alert={post.alert} />
+          </View>
+          <View style={shared.page}>
+            <Button label={alerts.open} onPress={open} />
+            <Button look="outlined" label={alerts.dismiss} onPress={dismiss} />
+          </View>
+        </ScrollView>
+      </View>
+    </TopLayer>
+  );
+}
