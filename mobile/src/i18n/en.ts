@@ -8,6 +8,7 @@ import { inbox } from "./areas/inbox";
 import { media } from "./areas/media";
 import { forms } from "./areas/forms";
 import { editor } from "./areas/editor";
+import { sending } from "./areas/sending";
 import { support } from "./areas/support";
 
 export const strings = {
@@ -21,5 +22,6 @@ export const strings = {
   media,
   forms,
   editor,
+  sending,
   support,
 };
