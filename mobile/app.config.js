@@ -10,7 +10,12 @@ module.exports = {
   scheme: "tribalnews",
   icon: "./assets/icon.png",
   userInterfaceStyle: "light",
-  ios: { bundleIdentifier: id, supportsTablet: true },
+  ios: {
+    bundleIdentifier: id,
+    supportsTablet: true,
+    // Lets an alert through a Focus mode.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
   android: {
     package: id,
     // A cloud backup would copy restricted posts and drafts off the phone.
@@ -21,6 +26,8 @@ module.exports = {
   web: { output: "single", favicon: "./assets/icon.png" },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
+    "expo-background-task",
+    ["expo-notifications", { icon: "./assets/mark.png", color: INDIGO }],
     [
       "expo-calendar",
       {

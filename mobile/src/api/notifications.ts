@@ -2,7 +2,7 @@ import type { InfiniteData } from "@tanstack/react-query";
 import type { InboxItem, InboxPage } from "@tribal-news/contract";
 import { currentUser } from "../store/session";
 import { http } from "./http";
-import { pagedQuery } from "./paged";
+import { itemsOf, pagedQuery } from "./paged";
 import { refreshQueries, serverCache } from "./serverCache";
 
 export const INBOX_KEY = ["inbox"] as const;
@@ -43,3 +43,12 @@ export async function markReadThrough(throughId: string): Promise<void> {
   await http.post("/notifications/read-all", { throughId });
   await refreshQueries(INBOX_KEY);
 }
+
+/** Fetches the Inbox again, unless it already holds this item. */
+export async function expectInInbox(id: string): Promise<void> {
+  const items = itemsOf(serverCache.getQueryData<InfiniteData<InboxPage>>(INBOX_KEY));
+  if (!items.some((item) => item.id === id)) await refreshQueries(INBOX_KEY);
+}
+
+export const savePushToken = (token: string): Promise<unknown> =>
+  http.put(`/me/push-tokens/${encodeURIComponent(token)}`);

@@ -16,6 +16,7 @@ import { currentUser, GUEST } from "../store/session";
 import { showToast } from "../utils/toast";
 import { watchConnection } from "./watchConnection";
 import { watchLive } from "./watchLive";
+import { watchPush } from "./watchPush";
 
 /** Each loads the new owner's things from the phone, or clears the last one's. None may use the network. */
 const OWNER_LISTENERS: OwnerListener[] = [
@@ -32,6 +33,7 @@ const OWNER_LISTENERS: OwnerListener[] = [
 const SERVICES: (() => () => void)[] = [
   watchConnection,
   watchLive,
+  watchPush,
   startCourier,
   startDraftSync,
   watchPosts,
