@@ -8,9 +8,15 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+const SHEET_CLOSES_WITHIN = 100;
+
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = (options.action || options.tone === "problem" ? 10 : 5) * SECOND;
-  Toast.show({ type: "notice", text1: message, props: options, visibilityTime });
+  const show = (): void =>
+    Toast.show({ type: "notice", text1: message, props: options, visibilityTime });
+  show();
+  // A sheet has its own toasts, and one that is closing would take this with it.
+  setTimeout(show, SHEET_CLOSES_WITHIN);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
