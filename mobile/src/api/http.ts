@@ -12,6 +12,7 @@ export const http = {
   post: <Reply>(url: string, data: object = {}, idempotencyKey?: string) =>
     call<Reply>({ method: "POST", url, data, headers: { "Idempotency-Key": idempotencyKey } }),
   put: <Reply>(url: string, data: object = {}) => call<Reply>({ method: "PUT", url, data }),
-  patch: <Reply>(url: string, data: object) => call<Reply>({ method: "PATCH", url, data }),
+  patch: <Reply>(url: string, data: object, idempotencyKey?: string) =>
+    call<Reply>({ method: "PATCH", url, data, headers: { "Idempotency-Key": idempotencyKey } }),
   delete: <Reply>(url: string, data?: object) => call<Reply>({ method: "DELETE", url, data }),
 };

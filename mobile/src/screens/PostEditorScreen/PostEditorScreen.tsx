@@ -1,7 +1,49 @@
-// PLACEHOLDER
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { communityQuery } from "../../api/community";
+import { managedPostQuery } from "../../api/managedPosts";
+import { EmptyState } from "../../components/EmptyState";
+import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
+import { strings } from "../../i18n/en";
+import type { ScreenProps } from "../../navigations/routes";
+import { Editor } from "./Editor";
+import { ZoneQuestion } from "./ZoneQuestion";
 
-export function PostEditorScreen(): ReactElement {
-  return <Screen title="PostEditor">{null}</Screen>;
+const words = strings.editor;
+
+export function PostEditorScreen({ route, navigation }: ScreenProps<"PostEditor">): ReactElement {
+  const id = route.params?.id;
+  const community = useQuery({ ...communityQuery, staleTime: 0 });
+  const post = useQuery({ ...managedPostQuery(id ?? ""), enabled: id !== undefined });
+  if (!community.data || (id && !post.data)) {
+    return (
+      <Screen title={id ? words.editPost : words.newPost}>
+        <NotLoaded query={community.data ? post : community} />
+      </Screen>
+    );
+  }
+  if (id && post.data?.alert) {
+    const onPress = (): void => navigation.replace("AlertControl", { id });
+    return (
+      <Screen title={words.editPost}>
+        <EmptyState
+          icon="exclamation-triangle"
+          title={words.alertTitle}
+          hint={words.alertHint}
+          action={{ label: words.openAlert, onPress }}
+        />
+      </Screen>
+    );
+  }
+  if (!community.data.timeZoneConfirmed) return <ZoneQuestion community={community.data} />;
+  return (
+    <Editor
+      key={`${id} ${community.data.timeZone}`}
+      stored={post.data}
+      zone={community.data.zoneRules}
+      // The person may have left while a slow save was under way.
+      onSaved={() => navigation.isFocused() && navigation.popTo("PostList")}
+    />
+  );
 }

@@ -1,0 +1,39 @@
+import type { Post, PostChanges, PostInput, Zone } from "@tribal-news/contract";
+import { randomUUID } from "expo-crypto";
+import { type Attempts, changePost, createPost } from "../../api/managedPosts";
+import { changedValues } from "../../hooks/useKeptDraft";
+import { type PostForm, readValues, valuesOf } from "./postValues";
+
+/**
+ * Only what was edited: a time sent again would move the post, and other fields could undo a
+ * colleague's edit. A field of an unanswered attempt goes again, since that may have landed.
+ */
+function changesTo(stored: Post, input: PostInput, zone: Zone, sent?: PostChanges): PostChanges {
+  const before = readValues(valuesOf(stored, zone), zone).input;
+  const changed = { ...sent, ...changedValues(input, before), status: true };
+  return Object.fromEntries(Object.entries(input).filter(([name]) => name in changed));
+}
+
+function withVersion(attempts: Attempts | null, version: PostChanges): Attempts {
+  if (!attempts) return { key: randomUUID(), versions: [version] };
+  if (JSON.stringify(attempts.versions[0]) === JSON.stringify(version)) return attempts;
+  return { ...attempts, versions: [version, ...attempts.versions] };
+}
+
+export function sendPost(
+  form: PostForm,
+  input: PostInput,
+  zone: Zone,
+  stored?: Post,
+): Promise<Post> {
+  const { attempts: earlier, notifyAgain } = form.getValues();
+  const version = stored
+    ? {
+        ...changesTo(stored, input, zone, earlier?.versions[0]),
+        notifyAgain: notifyAgain && input.status === "published",
+      }
+    : input;
+  const attempts = withVersion(earlier, version);
+  form.setValue("attempts", attempts);
+  return stored ? changePost(stored.id, attempts) : createPost(attempts);
+}
