@@ -8,8 +8,9 @@ import { MANAGED_FORMS_KEY } from "../api/managedForms";
 import { INBOX_KEY } from "../api/notifications";
 import { refreshPosts } from "../api/posts";
 import { refreshProfile } from "../api/profile";
+import { refreshRequests } from "../api/requests";
 import { refreshQueries, serverCache } from "../api/serverCache";
-import { TICKETS_KEY } from "../api/tickets";
+import { refreshTickets } from "../api/tickets";
 import { onOwnerChange } from "../store/account";
 import { onReconnect } from "../store/connection";
 
@@ -28,8 +29,8 @@ const REFRESHES: Record<LiveEventType, Refresh[]> = {
   alert: [refreshPosts, refreshInbox],
   notification: [refreshInbox],
   form: [() => refreshQueries(FORMS_KEY, MANAGED_FORMS_KEY)],
-  request: [() => refreshQueries(["requests"])],
-  ticket: [() => refreshQueries(TICKETS_KEY)],
+  request: [refreshRequests],
+  ticket: [refreshTickets],
   community: [() => refreshQueries(communityQuery.queryKey)],
   account: [refreshProfile, refreshAll],
   resync: [refreshProfile, refreshAll],

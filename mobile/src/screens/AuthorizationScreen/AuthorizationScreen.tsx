@@ -1,7 +1,72 @@
-// PLACEHOLDER
+import { useQuery } from "@tanstack/react-query";
+import type { DocumentRequest } from "@tribal-news/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { hasStatus } from "../../api/failure";
+import { requestQuery } from "../../api/requests";
+import { AppText } from "../../components/AppText";
+import { AttachmentView } from "../../components/AttachmentView";
+import { NotLoaded } from "../../components/NotLoaded";
+import { Notice } from "../../components/Notice";
+import { PillRow } from "../../components/PillRow";
 import { Screen } from "../../components/Screen";
+import { useClock } from "../../context/ClockProvider";
+import { strings } from "../../i18n/en";
+import type { ScreenProps } from "../../navigations/routes";
+import { useOwner } from "../../store/session";
+import { shared } from "../../styles/shared";
+import { requestPills } from "../../utils/supportPills";
+import { formatMoment } from "../../utils/when";
+import { AnswerButtons } from "./AnswerButtons";
 
-export function AuthorizationScreen(): ReactElement {
-  return <Screen title="Authorization">{null}</Screen>;
+const { requests: words, deletedAccount } = strings.support;
+
+function Outcome({ request }: { request: DocumentRequest }): ReactElement {
+  const clock = useClock();
+  const { recipientName, respondedAt, reason, correctionText } = request;
+  if (!respondedAt) return <Notice icon="clock" text={words.waitingFor(recipientName)} />;
+  const explanation = reason ?? correctionText;
+  return (
+    <Notice icon="lock" text={words.answered(recipientName, formatMoment(respondedAt, clock))}>
+      {explanation ? (
+        <View>
+          <AppText variant="strong">{reason ? words.reason : words.correctionText}</AppText>
+          <AppText selectable>{explanation}</AppText>
+        </View>
+      ) : null}
+    </Notice>
+  );
+}
+
+export function AuthorizationScreen({ route }: ScreenProps<"Authorization">): ReactElement {
+  const clock = useClock();
+  const readerId = useOwner();
+  const query = useQuery(requestQuery(route.params.id));
+  const request = query.data;
+  if (!request || hasStatus(query.error, 403, 404)) {
+    return (
+      <Screen title={words.one}>
+        <NotLoaded query={query} />
+      </Screen>
+    );
+  }
+  const canAnswer = request.status === "pending" && request.recipientUserId === readerId;
+  return (
+    <Screen
+      title={words.one}
+      footer={canAnswer && <AnswerButtons key={request.id} requestId={request.id} />}
+    >
+      <View style={shared.tightStack}>
+        <PillRow pills={requestPills(request)} />
+        <AppText level={2} variant="title">
+          {request.title}
+        </AppText>
+        <AppText variant="small" tone="secondary">
+          {words.from(request.senderName ?? deletedAccount, formatMoment(request.createdAt, clock))}
+        </AppText>
+      </View>
+      {!canAnswer && <Outcome request={request} />}
+      <AttachmentView mediaKey={request.documentKey} label={words.document} />
+    </Screen>
+  );
 }

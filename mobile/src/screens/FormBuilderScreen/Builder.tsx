@@ -17,11 +17,11 @@ import { Button } from "../../components/Button";
 import { YesNoField } from "../../components/ChoiceFields";
 import { Screen } from "../../components/Screen";
 import { TextField } from "../../components/TextField";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
 import { showToast } from "../../utils/toast";
 import { QuestionList } from "./QuestionList";
-import { useLeaveGuard } from "./useLeaveGuard";
 
 const { builder: words, console: titles } = strings.forms;
 

@@ -1,7 +1,76 @@
-// PLACEHOLDER
-import type { ReactElement } from "react";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { type ReactElement, useEffect, useRef } from "react";
+import { type ScrollView, View } from "react-native";
+import { hasStatus } from "../../api/failure";
+import { closeTicket, threadQuery } from "../../api/tickets";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { NotLoaded } from "../../components/NotLoaded";
+import { Notice } from "../../components/Notice";
+import { Pill } from "../../components/Pill";
 import { Screen } from "../../components/Screen";
+import { strings } from "../../i18n/en";
+import type { ScreenProps } from "../../navigations/routes";
+import { useOutbox } from "../../store/outbox";
+import { shared } from "../../styles/shared";
+import { ticketPill } from "../../utils/supportPills";
+import { toastFailure } from "../../utils/toast";
+import { Composer } from "./Composer";
+import { SentMessage, UnsentMessage } from "./Messages";
 
-export function TicketScreen(): ReactElement {
-  return <Screen title="Ticket">{null}</Screen>;
+const words = strings.support.tickets;
+
+export function TicketScreen({ route }: ScreenProps<"Ticket">): ReactElement {
+  const { id } = route.params;
+  const query = useQuery(threadQuery(id));
+  const thread = hasStatus(query.error, 403, 404) ? undefined : query.data;
+  const unsent = useOutbox((outbox) => outbox.errands)
+    .filter((errand) => errand.kind === "ticketMessage")
+    .filter((errand) => errand.ticketId === id);
+  const closing = useMutation({ mutationFn: closeTicket, onError: toastFailure });
+
+  const scroller = useRef<ScrollView>(null);
+  const messageCount = (thread?.messages.length ?? 0) + unsent.length;
+  useEffect(() => {
+    // A frame later, when the newest message has been laid out.
+    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [messageCount]);
+
+  return (
+    <Screen
+      title={words.one}
+      scrollRef={scroller}
+      footer={thread && <Composer key={id} ticketId={id} />}
+    >
+      {thread ? (
+        <View style={shared.tightStack}>
+          <Pill {...ticketPill(thread.status)} />
+          <AppText level={2} variant="heading">
+            {thread.subject}
+          </AppText>
+        </View>
+      ) : (
+        <NotLoaded query={query} />
+      )}
+      {thread?.messages.map((message) => (
+        <SentMessage key={message.id} message={message} />
+      ))}
+      {unsent.map((errand) => (
+        <UnsentMessage key={errand.id} errand={errand} />
+      ))}
+      {thread?.status === "closed" && <Notice tone="secondary" text={words.closedNote} />}
+      {thread && thread.status !== "closed" && (
+        <Button
+          look="text"
+          icon="check"
+          label={words.close}
+          busy={closing.isPending}
+          // A message that arrived after the closing would reopen the ticket.
+          disabled={unsent.some((errand) => !errand.refusal)}
+          onPress={() => closing.mutate(id)}
+        />
+      )}
+    </Screen>
+  );
 }

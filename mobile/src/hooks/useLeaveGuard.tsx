@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
-import { strings } from "../../i18n/en";
+import { ConfirmSheet } from "../components/ConfirmSheet";
+import { strings } from "../i18n/en";
 
 const words = strings.forms.builder;
 
