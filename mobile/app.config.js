@@ -9,7 +9,6 @@ module.exports = {
   version: require("../package.json").version,
   scheme: "tribalnews",
   icon: "./assets/icon.png",
-  userInterfaceStyle: "light",
   ios: {
     bundleIdentifier: id,
     supportsTablet: true,

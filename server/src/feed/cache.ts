@@ -1,22 +1,15 @@
-import { createHash } from "node:crypto";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import type { FeedQuery } from "@tribal-news/contract";
 import { LRUCache } from "lru-cache";
 import type { Reader } from "../audience";
 import type { Db } from "../db/schema";
+import { pack, type Packed } from "../http/packed";
 import { nextScheduledChange } from "./nextChange";
 import { buildFeedPage } from "./page";
 
 const MAX_BYTES = 24 * 1024 * 1024;
 const MAX_PAGES = 2000;
 
-const compress = promisify(gzip);
-
-/** A page as it is sent. Only the compressed bytes are kept, since nearly every client takes them. */
-export interface PackedPage {
-  gzipped: Buffer;
-  etag: string;
+export interface PackedPage extends Packed {
   builtAt: number;
   lapsesAt: number;
 }
@@ -24,10 +17,8 @@ export interface PackedPage {
 async function packPage(db: Db, reader: Reader, query: FeedQuery): Promise<PackedPage> {
   const builtAt = Date.now();
   const lapsesAt = await nextScheduledChange(db, builtAt);
-  const json = Buffer.from(JSON.stringify(await buildFeedPage(db, reader, query, builtAt)));
-  // From the content, so that a post for other readers does not cost this one a download.
-  const etag = `W/"${createHash("sha1").update(json).digest("base64url")}"`;
-  return { gzipped: await compress(json), etag, builtAt, lapsesAt };
+  const page = await buildFeedPage(db, reader, query, builtAt);
+  return { ...(await pack(JSON.stringify(page))), builtAt, lapsesAt };
 }
 
 /** Pages by feed version, set of groups and query. Nothing in a page is personal. */
