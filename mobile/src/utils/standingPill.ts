@@ -1,0 +1,8 @@
+import { alertStanding, type AlertState } from "@tribal-news/contract";
+import { lookOf } from "../components/alertLook";
+import type { PillProps } from "../components/Pill";
+
+export function standingPill(alert: Pick<AlertState, "severity" | "ending">): PillProps {
+  const { icon, accent } = lookOf(alert);
+  return { label: alertStanding(alert), icon, tone: accent };
+}
