@@ -1,0 +1,117 @@
+import { countUnsentWork } from "../src/store/unsentWork";
+import { fromWallTime, toWallTime } from "../src/utils/wallTime";
+import { goTo, openApp, press, reopenApp, screen, startStandIn, type } from "./support/app";
+
+const NEWS = { category: "news", body: "", audienceGroupIds: [], status: "published" };
+
+async function openEditor(post) {
+  const standIn = await startStandIn();
+  const admin = await standIn.join({ role: "admin" });
+  const stored = post && (await admin.post("/admin/posts", { ...NEWS, ...post }));
+  await openApp({ as: admin });
+  await goTo("PostEditor", { id: stored?.id });
+  return { standIn, admin, stored, posts: async () => (await admin.get("/admin/posts")).items };
+}
+
+async function publish() {
+  await press("Publish");
+  await press("Publish now");
+}
+
+const listed = (name) => screen.findByRole("button", { name });
+
+test("the audience must be chosen, and a title holds 120 visible characters but not 121", async () => {
+  const { posts } = await openEditor();
+  await type("Title", "q̓".repeat(121));
+  await press("Publish");
+  await screen.findByText("Use at most 120 characters.");
+  await screen.findByText("Choose who will see this.");
+  await type("Title", "q̓".repeat(120));
+  await press("Everyone", "radio");
+  await publish();
+  await listed(/, Published, /);
+  expect(await posts()).toMatchObject([{ title: "q̓".repeat(120), audienceGroupIds: [] }]);
+  expect(await countUnsentWork()).toBe(0);
+});
+
+test("a 422 shows under its field, and what was typed outlasts it and a restart", async () => {
+  const { standIn } = await openEditor();
+  await type("Title", "Fish camp");
+  await type("Text", "Bring a knife.");
+  await press("Everyone", "radio");
+  await standIn.fail({ kind: 422, path: "/admin/posts", fields: { title: "Not this title." } });
+  await press("Save draft");
+  await screen.findByText("Not this title.");
+  screen.getByDisplayValue("Bring a knife.");
+  expect(await countUnsentWork()).toBe(1);
+
+  await reopenApp();
+  await goTo("PostEditor");
+  await screen.findByDisplayValue("Bring a knife.");
+  await press("Discard changes");
+  await press("Discard");
+  expect(screen.queryByDisplayValue("Bring a knife.")).toBeNull();
+  expect(await countUnsentWork()).toBe(0);
+});
+
+test("a lost reply, a restart and a correction still make one post", async () => {
+  const { standIn, posts } = await openEditor();
+  await type("Title", "Fish cmap");
+  await press("Everyone", "radio");
+  await press("Publish");
+  await listed("Publish now");
+  await standIn.fail({ kind: "lostReply", method: "POST", path: "/admin/posts" });
+  await press("Publish now");
+  await screen.findByText("You're offline");
+  await standIn.recover();
+  expect(await posts()).toHaveLength(1);
+
+  await reopenApp();
+  await goTo("PostEditor");
+  await screen.findByDisplayValue("Fish cmap");
+  await type("Title", "Fish camp");
+  await publish();
+  await listed(/^Fish camp, Published/);
+  expect(await posts()).toHaveLength(1);
+});
+
+test("cancelling an event names the pin it takes, notifies again and moves nothing", async () => {
+  const { admin, stored } = await openEditor({
+    title: "Gathering",
+    category: "event",
+    allDay: true,
+    eventStart: "2031-07-01T19:00:00.000Z",
+    eventEnd: "2031-07-03T19:00:00.000Z",
+  });
+  await admin.post("/admin/posts", { ...NEWS, title: "Office hours", pinned: true });
+  await press(/^This event is cancelled/, "checkbox");
+  await press(/^Pin to the top/, "checkbox");
+  await press(/^Notify again/, "checkbox");
+  await press("Save changes");
+  await screen.findByText("It takes the pin from “Office hours”.");
+  await press("Publish changes");
+  await listed(/^Gathering, Published, Pinned, Cancelled/);
+  const { publishAt, eventStart, eventEnd } = stored;
+  expect(await admin.get(`/admin/posts/${stored.id}`)).toMatchObject({
+    publishAt,
+    eventStart,
+    eventEnd,
+  });
+  expect((await admin.get("/notifications")).items).toHaveLength(1);
+});
+
+test("archiving a live post asks first", async () => {
+  await openEditor({ title: "Old news" });
+  await press("Archive");
+  await press("Take it out");
+  await listed(/^Old news, Archived/);
+});
+
+test("wall times follow the zone, and a skipped or half-given time is refused", () => {
+  const zone = { name: "", untils: [Date.parse("2025-03-09T10:00:00Z")], offsets: [-480, -420] };
+  const wall = { day: "2025-03-09", time: "03:30" };
+  expect(fromWallTime(wall, zone)).toEqual({ iso: "2025-03-09T10:30:00.000Z" });
+  expect(toWallTime("2025-03-09T10:30:00.000Z", zone)).toEqual(wall);
+  expect(fromWallTime({ ...wall, time: "02:30" }, zone).problem).toMatch(/skip/);
+  expect(fromWallTime({ ...wall, time: "" }, zone).problem).toBe("Choose a time too.");
+});
