@@ -1,0 +1,76 @@
+import { button, checkScreen, enlargeText, expect, field, openApp, test, text } from "./support";
+
+test("an administrator publishes a Staff post, which staff see and a guest does not", async ({
+  page,
+  browser,
+  community,
+}) => {
+  const admin = await community.join({ role: "admin" });
+  const staff = await community.join({ role: "staff" });
+  const notice = { category: "news", body: "", audienceGroupIds: [], status: "published" };
+  await admin.post("/admin/posts", { ...notice, title: "Office hours" });
+  await community.app.store.db.updateTable("community").set({ timeZone: null }).execute();
+  await openApp(page, community, { as: admin, path: "console/posts" });
+  await button(page, "New post").click();
+
+  await button(page, /^Time zone/).click();
+  await page.getByRole("dialog").getByRole("textbox").fill("Regina");
+  await page.getByRole("radio", { name: /^Regina/ }).click();
+  await button(page, "Use this time zone").click();
+
+  await field(page, "Title").fill("Staff retreat");
+  await field(page, "Text").fill("Bring **boots**.");
+  await page.getByRole("radio", { name: "Event", exact: true }).click();
+  await field(page, "Starts: date").fill("2031-07-01");
+  await field(page, "Starts: time").fill("09:00");
+  await checkScreen(page, "post-editor");
+  await page.getByRole("radio", { name: "Chosen groups" }).click();
+  await page.getByRole("checkbox", { name: "Staff" }).click();
+  await button(page, "Preview").click();
+  await expect(page.getByRole("dialog").getByText("Bring boots.")).toBeVisible();
+  await checkScreen(page, "post-preview");
+  await button(page, "Close").click();
+  await button(page, "Publish").click();
+  await expect(text(page, "Only Staff: 2 accounts.")).toBeVisible();
+  await checkScreen(page, "post-publish");
+  await button(page, "Publish now").click();
+  await expect(button(page, /^Staff retreat, Published/)).toBeVisible();
+  await checkScreen(page, "post-list");
+  expect((await admin.get("/admin/posts")).items[0].eventStart).toBe("2031-07-01T15:00:00.000Z");
+
+  for (const as of [staff, "guest"]) {
+    const reader = await browser.newPage();
+    await openApp(reader, community, { as });
+    await expect(text(reader, "Office hours")).toBeVisible();
+    await expect(text(reader, "Staff retreat")).toHaveCount(as === staff ? 1 : 0);
+    await reader.close();
+  }
+});
+
+test("an all-day event is scheduled in the Nation's time, and reopens as it was typed", async ({
+  page,
+  community,
+}) => {
+  const admin = await community.join({ role: "admin" });
+  await admin.put("/admin/community", { name: "Sample Nation", timeZone: "America/Regina" });
+  await enlargeText(page);
+  await openApp(page, community, { as: admin, path: "console/post" });
+  await field(page, "Title").fill("Gathering");
+  await page.getByRole("radio", { name: "Event", exact: true }).click();
+  await page.getByRole("checkbox", { name: "All day" }).click();
+  await field(page, "First day").fill("2031-07-01");
+  await field(page, "Last day").fill("2031-07-03");
+  await page.getByRole("radio", { name: "Everyone" }).click();
+  await field(page, "Publish at: date").fill("2031-06-01");
+  await button(page, "Publish").click();
+  await expect(text(page, "Choose a time too.")).toBeVisible();
+  await checkScreen(page, "post-editor");
+  await field(page, "Publish at: time").fill("08:00");
+  await button(page, "Publish").click();
+  await button(page, "Schedule it").click();
+  await button(page, /^Gathering, Scheduled/).click();
+  await expect(field(page, "Last day")).toHaveValue("2031-07-03");
+  expect((await admin.get("/admin/posts")).items).toMatchObject([
+    { publishAt: "2031-06-01T14:00:00.000Z", eventEnd: "2031-07-04T06:00:00.000Z" },
+  ]);
+});
