@@ -64,8 +64,9 @@ function Editor({ navigation, onDiscarded }: EditorProps): ReactElement {
       footer={<Button look="danger" label={strings.sending.review} onPress={sending.review} />}
     >
       <View style={shared.wrap}>
-        <Pill tone="caution" label={strings.sending.notSent} />
-        <View style={shared.fill} />
+        <View style={shared.fill}>
+          <Pill tone="caution" label={strings.sending.notSent} />
+        </View>
         <Button look="text" label={words.startAgain} onPress={() => setDiscarding(true)} />
       </View>
       {Boolean(failure) && !reviewed && (
