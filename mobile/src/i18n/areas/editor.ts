@@ -76,6 +76,7 @@ export const editor = {
     dated: (when: string) => `It is dated ${when}, and takes that place in the feed.`,
     displaces: (title: string) => `It takes the pin from “${title}”.`,
     notifies: "They will get a notification.",
+    notifiesOnce: "They will get a notification, unless this post has sent one before.",
     silent: "No notification will be sent.",
   },
   withdrawTitle: "Take this out of the feed?",

@@ -28,6 +28,7 @@ interface PublishSheetProps {
 /** Says what publishing will do. It can be confirmed only once the server has counted the audience. */
 export function PublishSheet(props: PublishSheetProps): ReactElement {
   const { input, stored, isLive, notifies, ...sheet } = props;
+  const promise = stored?.publishAt && !isLive ? words.notifiesOnce : words.notifies;
   const { audienceGroupIds, publishAt } = input;
   const query = useQuery({ ...reachQuery(audienceGroupIds), gcTime: 0 });
   const names = useAudienceNames(audienceGroupIds).join(", ");
@@ -58,7 +59,7 @@ export function PublishSheet(props: PublishSheetProps): ReactElement {
       {input.pinned && currentPin && currentPin.id !== stored?.id && (
         <Notice tone="caution" icon="thumbtack" text={words.displaces(currentPin.title)} />
       )}
-      <AppText tone="secondary">{notifies ? words.notifies : words.silent}</AppText>
+      <AppText tone="secondary">{notifies ? promise : words.silent}</AppText>
     </ConfirmSheet>
   );
 }
