@@ -28,8 +28,8 @@ export function AlertSummary({ title, alert, checkedAt }: AlertSummaryProps): Re
   const { ending, expiresAt, area } = alert;
   const { icon, ground, ink, accent } = lookOf(alert);
   const standing = alertStanding(alert);
-  const asOf = checkedAt ? alerts.asOf(formatMoment(checkedAt, clock)) : null;
-  const where = area ? dotted(area, asOf) : asOf && capitalised(asOf);
+  const asOf = checkedAt && capitalised(alerts.asOf(formatMoment(checkedAt, clock)));
+  const where = [area, asOf].filter(Boolean).join("\n");
   const until =
     unconfirmedEnd(alert, clock) ??
     (!ending && expiresAt ? alerts.until(formatMoment(expiresAt, clock)) : null);
@@ -46,7 +46,7 @@ export function AlertSummary({ title, alert, checkedAt }: AlertSummaryProps): Re
         <AppText level={2} variant="title" tone={ink}>
           {title}
         </AppText>
-        {where && (
+        {where !== "" && (
           <AppText variant="small" tone={ink}>
             {where}
           </AppText>
