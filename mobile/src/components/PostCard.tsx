@@ -7,7 +7,7 @@ import { strings } from "../i18n/en";
 import { navigator } from "../navigations/routes";
 import { shared } from "../styles/shared";
 import { hasLargeText } from "../styles/tokens";
-import { eventWords, gistOf } from "../utils/postWords";
+import { eventWords, gistBesideTile, gistOf, kindOf } from "../utils/postWords";
 import { capitalised, formatAgo } from "../utils/when";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -36,6 +36,10 @@ export const PostCard = memo(function PostCard({
   const pills = postPills(post, clock);
   if (isPinned) pills.unshift({ label: feed.pinned, tone: "brand", icon: "thumbtack" });
   const [picture] = post.images;
+  const tiled = hasLargeText ? null : event;
+  // A tile says "event" by itself, and a pin needs the room.
+  const shownPills =
+    tiled || isPinned ? pills.filter(({ label }) => label !== kindOf(post)) : pills;
 
   return (
     <View style={[shared.card, styles.card, isPinned && styles.pinned]}>
@@ -49,13 +53,13 @@ export const PostCard = memo(function PostCard({
       >
         {picture && <Photo picture={picture} width={480} style={styles.photo} />}
         <View style={styles.summary}>
-          {event && !hasLargeText && <DateTile day={event.firstDay} />}
+          {tiled && <DateTile day={tiled.firstDay} />}
           <View style={styles.words}>
-            <PillRow pills={pills} />
+            {shownPills.length > 0 && <PillRow pills={shownPills} />}
             <AppText variant="subheading">{post.title}</AppText>
             {gist !== "" && (
               <AppText variant="small" tone="secondary">
-                {gist}
+                {tiled ? gistBesideTile(tiled, post.location, clock) : gist}
               </AppText>
             )}
           </View>

@@ -1,6 +1,4 @@
-import type { Topic } from "@tribal-news/contract";
-import type { Role } from "@tribal-news/contract";
-import type { Severity } from "@tribal-news/contract";
+import type { Role, Severity, Topic } from "@tribal-news/contract";
 
 // Every visible string. To translate the app, copy this file and change the words.
 
@@ -116,7 +114,7 @@ const feed = {
   goneHintForGuest: "It may have been removed, or you may need to sign in.",
   noFavourites: "Like posts to keep them here.",
   linkFailed: "This link could not be opened.",
-  tile: { month: "MMM", day: "D" },
+  tile: { weekday: "dddd", month: "MMM", day: "D" },
 };
 
 const accounts = {
@@ -548,7 +546,7 @@ const forms = {
   },
 };
 
-const accounts = (count: number): string =>
+const accountCount = (count: number): string =>
   `${count.toLocaleString("en-CA")} ${count === 1 ? "account" : "accounts"}`;
 
 const editor = {
@@ -618,9 +616,9 @@ const editor = {
     later: "Schedule it",
     changes: "Publish changes",
     everyone: (count: number) =>
-      `Everyone: ${accounts(count)}, all guests and the public web page.`,
-    groups: (names: string, count: number) => `Only ${names}: ${accounts(count)}.`,
-    leftOut: (count: number) => `Left out: ${accounts(count)} and all guests.`,
+      `Everyone: ${accountCount(count)}, all guests and the public web page.`,
+    groups: (names: string, count: number) => `Only ${names}: ${accountCount(count)}.`,
+    leftOut: (count: number) => `Left out: ${accountCount(count)} and all guests.`,
     nobody: "Nobody is in these groups yet.",
     goesLive: (when: string) => `It goes live ${when}.`,
     dated: (when: string) => `It is dated ${when}, and takes that place in the feed.`,
@@ -653,9 +651,6 @@ const editor = {
   },
 };
 
-const accounts = (count: number): string =>
-  count === 1 ? "1 account" : `${count.toLocaleString("en-CA")} accounts`;
-
 const sending = {
   review: "Review and send",
   notSent: "Not sent yet",
@@ -670,7 +665,7 @@ const sending = {
     everyone: "Goes to everyone, guests included.",
     groups: (names: string) => `Goes only to ${names}.`,
     leftOut: (reached: number, leftOut: number) =>
-      `It reaches ${accounts(reached)}. Left out: ${accounts(leftOut)} and all guests.`,
+      `It reaches ${accountCount(reached)}. Left out: ${accountCount(leftOut)} and all guests.`,
     uncounted: "Left out: all other accounts and all guests.",
   },
   fields: {
@@ -756,10 +751,10 @@ const sending = {
   },
   delivery: {
     title: "Latest message",
-    addressed: (count: number) => `Addressed to ${accounts(count)}`,
-    mailed: (count: number) => `E-mailed to ${accounts(count)}`,
-    waiting: (count: number) => `E-mail still on its way to ${accounts(count)}`,
-    failed: (count: number) => `E-mail failed for ${accounts(count)}`,
+    addressed: (count: number) => `Addressed to ${accountCount(count)}`,
+    mailed: (count: number) => `E-mailed to ${accountCount(count)}`,
+    waiting: (count: number) => `E-mail still on its way to ${accountCount(count)}`,
+    failed: (count: number) => `E-mail failed for ${accountCount(count)}`,
     note: "E-mailed means that the mail server accepted it, not that it was read.",
     noMail: "No one was e-mailed, because no mail server is connected. Reach people another way.",
   },

@@ -11,7 +11,15 @@ import {
 } from "@tribal-news/contract";
 import { strings } from "../i18n/en";
 import { fileFacts } from "./fileFacts";
-import { type Clock, formatDay, formatFullDay, formatTime, phoneDiffers, todayOf } from "./when";
+import {
+  type Clock,
+  formatDay,
+  formatFullDay,
+  formatTime,
+  isThisYear,
+  phoneDiffers,
+  todayOf,
+} from "./when";
 
 const { feed, formats } = strings;
 const EXCERPT_LENGTH = 110;
@@ -84,4 +92,13 @@ export function gistOf(post: Post, clock: Clock): string {
     return dotted(post.document.name, fileFacts(post.document));
   }
   return plainText(post.body, EXCERPT_LENGTH);
+}
+
+/** The same for an event whose date is already on a tile beside it. */
+export function gistBesideTile(event: EventWords, place: string | null, clock: Clock): string {
+  const isOneNearDay = event.firstDay === event.lastDay && isThisYear(event.firstDay, clock);
+  const days = isOneNearDay
+    ? inZone(event.start, clock.zone).format(feed.tile.weekday)
+    : event.days;
+  return [dotted(days, event.hours), event.yourHours, place].filter(Boolean).join("\n");
 }

@@ -47,7 +47,7 @@ function Slide({ post }: { post: Post }): ReactElement {
         <AppText variant="heading" tone="onBrand" numberOfLines={3}>
           {post.title}
         </AppText>
-        <AppText variant="small" tone="onBrand" numberOfLines={2}>
+        <AppText variant="small" tone="onBrand" numberOfLines={1}>
           {gist}
         </AppText>
       </LinearGradient>
