@@ -1,5 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { App } from "../../App";
 import { writeVault } from "../../src/device/vault";
 import { navigator } from "../../src/navigations/routes";
@@ -33,7 +33,12 @@ export async function press(name, role = "button") {
   await act(async () => void fireEvent.press(control));
 }
 
-export const openTab = (name) => press(new RegExp(`^${name}`), "tab");
+/** In the bottom bar, since the Feed has a "Forms" tab of its own. */
+export async function openTab(name) {
+  const bar = within(await screen.findByLabelText("Main"));
+  const tab = bar.getByRole("tab", { name: new RegExp(`^${name}`) });
+  await act(async () => void fireEvent.press(tab));
+}
 
 export async function type(label, text) {
   const input = await screen.findByLabelText(label);
