@@ -9,7 +9,6 @@ import { INBOX_KEY } from "../api/notifications";
 import { refreshPosts } from "../api/posts";
 import { refreshProfile } from "../api/profile";
 import { refreshRequests } from "../api/requests";
-import { refreshRequests } from "../api/requests";
 import { refreshQueries, serverCache } from "../api/serverCache";
 import { refreshTickets } from "../api/tickets";
 import { onOwnerChange } from "../store/account";
