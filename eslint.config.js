@@ -47,6 +47,8 @@ export default defineConfig([
       ],
     },
   },
+  // Jest hoists mock factories above imports, so they must use `require`.
+  { files: ["mobile/__tests__/**"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   // Playwright's fixtures call a function named `use`, which is not React's.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
 ]);
