@@ -49,7 +49,12 @@ export const field = (page, name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
 /** Screens underneath stay in the page, so only visible text counts. */
 export const text = (page, words) => page.getByText(words).filter({ visible: true });
-export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+/** The last of that name, because the bottom bar's "Forms" follows the feed's chip. */
+export const openTab = (page, name) =>
+  page
+    .getByRole("tab", { name: new RegExp(`^${name}\\b`) })
+    .last()
+    .click();
 
 function findLayoutFaults() {
   const scrollsSideways = (node) =>
