@@ -93,3 +93,17 @@ test("a new post waits behind a button while someone is reading", async ({ page,
   await button(page, "New posts").click();
   await expect(text(page, "Road closed")).toBeInViewport();
 });
+
+test("a feed that has not changed is not downloaded again", async ({ page, community }) => {
+  const admin = await community.join({ role: "admin" });
+  await admin.publish({ title: "Open house" });
+  await openApp(page, community, { as: await community.join() });
+  await expect(text(page, "Open house")).toBeVisible();
+  const unchanged = page.waitForResponse(
+    (reply) => reply.url().includes("category=form") && reply.status() === 304,
+  );
+  await admin.publish({ title: "Road closed" });
+  await unchanged;
+  await expect(text(page, "Road closed")).toBeVisible();
+  await expect(text(page, "Offline")).toHaveCount(0);
+});

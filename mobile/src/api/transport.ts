@@ -1,5 +1,5 @@
 import { problemSchema } from "@tribal-news/contract";
-import axios, { type AxiosRequestConfig } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { REQUEST_TIMEOUT } from "../constants/limits";
 import { serverAddress } from "../device/serverAddress";
 import { setOffline } from "../store/connection";
@@ -7,9 +7,27 @@ import { CallFailure, offlineFailure } from "./failure";
 
 const client = axios.create({ timeout: REQUEST_TIMEOUT, validateStatus: null });
 
+// The feed's first pages, one a view. A tag comes from a page's content, so the server confirms it only
+// to a reader who would be sent that very page.
+const heldPages = new Map<string, AxiosResponse>();
+
+/** Signed-in pages are never stored by the HTTP cache, so the app asks for its own 304s. */
+async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
+  const { url, params, headers } = request;
+  if (url !== "/feed" || params?.cursor || params?.q) return client.request(request);
+  const view = client.getUri(request);
+  const held = heldPages.get(view);
+  const reply = await client.request({
+    ...request,
+    headers: { ...headers, "If-None-Match": held?.headers.etag },
+  });
+  if (reply.status === 200) heldPages.set(view, reply);
+  return reply.status === 304 && held ? held : reply;
+}
+
 /** One call, with no sign-in. Its outcome decides whether the app is offline. */
 export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-  const reply = await client.request({ baseURL: serverAddress(), ...request }).catch(() => null);
+  const reply = await send({ baseURL: serverAddress(), ...request }).catch(() => null);
   if (request.signal?.aborted) throw offlineFailure();
   const isSuccess = reply !== null && reply.status < 300 && typeof reply.data === "object";
   const problem = isSuccess ? undefined : problemSchema.safeParse(reply?.data).data;
