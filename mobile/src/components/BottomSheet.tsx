@@ -11,6 +11,7 @@ import { useReducedMotion } from "../hooks/useReducedMotion";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { hasLargeText, space } from "../styles/tokens";
+import { carryToastOver } from "../utils/toast";
 import { AppText } from "./AppText";
 import { styles } from "./BottomSheet.styles";
 import { RoundButton } from "./RoundButton";
@@ -35,6 +36,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => carryToastOver, []);
   const buttons = footer && <View style={styles.footer}>{footer}</View>;
   return (
     <Modal

@@ -8,16 +8,20 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-const SHEET_CLOSES_WITHIN = 100;
+let latest: { show: () => void; at: number } | undefined;
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = (options.action || options.tone === "problem" ? 10 : 5) * SECOND;
   const show = (): void =>
     Toast.show({ type: "notice", text1: message, props: options, visibilityTime });
   show();
-  // A sheet has its own toasts, and one that is closing would take this with it.
-  setTimeout(show, SHEET_CLOSES_WITHIN);
+  latest = { show, at: Date.now() };
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A sheet has its own toasts. As it closes, one that was only just raised moves to the screen beneath. */
+export function carryToastOver(): void {
+  if (latest && Date.now() - latest.at < SECOND) latest.show();
 }
 
 export const toastFailure = (error: unknown): void =>
