@@ -1,5 +1,6 @@
 import {
   type ComponentType,
+  useEffect,
   Fragment,
   type PropsWithChildren,
   type ReactElement,
