@@ -1,3 +1,4 @@
+import { pdf, plainPicture } from "../server/test/media/files";
 import { button, checkScreen, enlargeText, expect, field, openApp, test, text } from "./support";
 
 test("an administrator publishes a Staff post, which staff see and a guest does not", async ({
@@ -73,4 +74,48 @@ test("an all-day event is scheduled in the Nation's time, and reopens as it was 
   expect((await admin.get("/admin/posts")).items).toMatchObject([
     { publishAt: "2031-06-01T14:00:00.000Z", eventEnd: "2031-07-04T06:00:00.000Z" },
   ]);
+});
+
+test("a job goes out with its closing day, a described photo and its posting", async ({
+  page,
+  community,
+}) => {
+  async function attach(control, file) {
+    const [chooser] = await Promise.all([
+      page.waitForEvent("filechooser"),
+      button(page, control).click(),
+    ]);
+    await chooser.setFiles(file);
+  }
+  await openApp(page, community, {
+    as: await community.join({ role: "admin" }),
+    path: "console/post",
+  });
+  await field(page, "Title").fill("Nurse");
+  await page.getByRole("radio", { name: "Job", exact: true }).click();
+  await field(page, "Closing day").fill("2031-07-31");
+  await attach(/^Add photos/, {
+    name: "clinic.jpg",
+    mimeType: "image/jpeg",
+    buffer: await plainPicture(900, 600).jpeg().toBuffer(),
+  });
+  await page.getByLabel(/^Describe/).fill("The clinic");
+  await attach(/^Choose a file/, {
+    name: "Posting.pdf",
+    mimeType: "application/pdf",
+    buffer: pdf(3000),
+  });
+  await expect(text(page, "Posting.pdf")).toBeVisible();
+  await page.getByRole("radio", { name: "Everyone" }).click();
+  await button(page, "Publish").click();
+  await button(page, "Publish now").click();
+  await expect
+    .poll(async () => (await community.guest.get("/feed")).items)
+    .toMatchObject([
+      {
+        jobClosesAt: "2031-07-31",
+        images: [{ alt: "The clinic" }],
+        document: { name: "Posting.pdf" },
+      },
+    ]);
 });
