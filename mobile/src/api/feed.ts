@@ -1,5 +1,5 @@
 import { type InfiniteData, queryOptions } from "@tanstack/react-query";
-import type { FeedPage, FeedQuery } from "@tribal-news/contract";
+import type { FeedPage, FeedQuery, Page, Post } from "@tribal-news/contract";
 import { http } from "./http";
 import { type PagedOptions, pagedQuery } from "./paged";
 import { FLEETING } from "./serverCache";
@@ -19,6 +19,5 @@ export function feedQuery(filter: FeedFilter): PagedOptions<FeedPage> {
  */
 export const alertsQuery = queryOptions({
   queryKey: ["alerts"],
-  // Every chip's first page carries the alerts, and the one for forms is the lightest.
-  queryFn: async () => (await http.get<FeedPage>("/feed", { category: "form" })).alerts,
+  queryFn: async () => (await http.get<Page<Post>>("/alerts")).items,
 });

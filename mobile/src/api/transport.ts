@@ -7,14 +7,15 @@ import { CallFailure, offlineFailure } from "./failure";
 
 const client = axios.create({ timeout: REQUEST_TIMEOUT, validateStatus: null });
 
-// The feed's first pages, one a view. A tag comes from a page's content, so the server confirms it only
+// The alerts, and each view's first page. A tag comes from a page's content, so the server confirms it only
 // to a reader who would be sent that very page.
 const heldPages = new Map<string, AxiosResponse>();
 
 /** Signed-in pages are never stored by the HTTP cache, so the app asks for its own 304s. */
 async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
   const { url, params, headers } = request;
-  if (url !== "/feed" || params?.cursor || params?.q) return client.request(request);
+  const isTagged = url === "/alerts" || (url === "/feed" && !params?.cursor && !params?.q);
+  if (!isTagged) return client.request(request);
   const view = client.getUri(request);
   const held = heldPages.get(view);
   const reply = await client.request({

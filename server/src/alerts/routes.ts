@@ -4,7 +4,9 @@ import {
   pageOf,
   pageQuerySchema,
   postSchema,
+  z,
 } from "@tribal-news/contract";
+import { accountOf } from "../http/access";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { listSentAlerts } from "./queries";
@@ -15,6 +17,26 @@ export const alertRoutes: Routes = async (app) => {
     "/admin/alerts",
     { schema: { querystring: pageQuerySchema, response: { 200: pageOf(postSchema) } } },
     (request) => listSentAlerts(app.store.db, request.query.cursor),
+  );
+
+  app.get(
+    "/admin/receipts/:key",
+    {
+      schema: {
+        description: "Whether the caller's write with this `Idempotency-Key` was stored.",
+        params: z.object({ key: z.uuid() }),
+        response: { 200: z.object({ wasStored: z.boolean() }) },
+      },
+    },
+    async (request) => {
+      const receipt = await app.store.db
+        .selectFrom("idempotencyKeys")
+        .select("key")
+        .where("userId", "=", accountOf(request).id)
+        .where("key", "=", request.params.key)
+        .executeTakeFirst();
+      return { wasStored: receipt !== undefined };
+    },
   );
 
   app.post(

@@ -4,20 +4,24 @@ import type { Reader } from "../audience";
 import type { Db } from "../db/schema";
 import { pack, type Packed } from "../http/packed";
 import { nextScheduledChange } from "./nextChange";
-import { buildFeedPage } from "./page";
+import { buildAlertsPage, buildFeedPage } from "./page";
 
 const MAX_BYTES = 24 * 1024 * 1024;
 const MAX_PAGES = 2000;
+
+type PageQuery = FeedQuery & { alertsOnly?: true };
 
 export interface PackedPage extends Packed {
   builtAt: number;
   lapsesAt: number;
 }
 
-async function packPage(db: Db, reader: Reader, query: FeedQuery): Promise<PackedPage> {
+async function packPage(db: Db, reader: Reader, query: PageQuery): Promise<PackedPage> {
   const builtAt = Date.now();
   const lapsesAt = await nextScheduledChange(db, builtAt);
-  const page = await buildFeedPage(db, reader, query, builtAt);
+  const page = query.alertsOnly
+    ? await buildAlertsPage(db, reader, builtAt)
+    : await buildFeedPage(db, reader, query, builtAt);
   return { ...(await pack(JSON.stringify(page))), builtAt, lapsesAt };
 }
 
@@ -35,10 +39,10 @@ export class FeedCache {
   constructor(private readonly db: Db) {}
 
   /** `version` must have been read after the request came in. */
-  async get(version: number, reader: Reader, query: FeedQuery): Promise<PackedPage> {
+  async get(version: number, reader: Reader, query: PageQuery): Promise<PackedPage> {
     if (version > this.#version) this.#pages.clear();
     this.#version = version;
-    const { category = "", view = "", cursor = "", q = "" } = query;
+    const { category = query.alertsOnly ? "alerts" : "", view = "", cursor = "", q = "" } = query;
     const groups = reader?.groupIds.join() ?? "";
     const key = `${version} ${groups} ${category} ${view} ${cursor.length} ${cursor}${q}`;
     const now = Date.now();
@@ -51,7 +55,7 @@ export class FeedCache {
   }
 
   /** A crowd that asks for the same page shares one build. */
-  #build(key: string, reader: Reader, query: FeedQuery): Promise<PackedPage> {
+  #build(key: string, reader: Reader, query: PageQuery): Promise<PackedPage> {
     let building = this.#building.get(key);
     if (!building) {
       building = packPage(this.db, reader, query)

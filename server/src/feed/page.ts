@@ -2,6 +2,7 @@ import {
   CAROUSEL_SIZE,
   type FeedPage,
   type FeedQuery,
+  type Page,
   type Post,
   VIEW_CATEGORIES,
 } from "@tribal-news/contract";
@@ -44,6 +45,12 @@ async function findTop(db: Db, reader: Reader, query: FeedQuery, now: number): P
     .filter((id) => id !== pin?.id)
     .slice(0, CAROUSEL_SIZE);
   return top;
+}
+
+/** The `alerts` of a first page, alone. */
+export async function buildAlertsPage(db: Db, reader: Reader, now: number): Promise<Page<Post>> {
+  const posts = await loadVisiblePosts(db, reader, await stripAlertIds(db, reader, now), now);
+  return { items: inOrderOfUrgency(posts), nextCursor: null };
 }
 
 export async function buildFeedPage(

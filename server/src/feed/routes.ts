@@ -1,4 +1,4 @@
-import { feedPageSchema, feedQuerySchema, HOUR } from "@tribal-news/contract";
+import { feedPageSchema, feedQuerySchema, HOUR, pageOf, postSchema } from "@tribal-news/contract";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { sendPacked } from "../http/packed";
 import type { Routes } from "../http/routes";
@@ -31,6 +31,20 @@ export const feedRoutes: Routes = async (app) => {
     async (request, reply) => {
       const version = request.feedVersion ?? (await readVersion());
       sendPage(request, reply, await cache.get(version, request.reader, request.query));
+      return reply;
+    },
+  );
+
+  app.get(
+    "/alerts",
+    {
+      config: { access: "reader" },
+      compress: false,
+      schema: { response: { 200: pageOf(postSchema) } },
+    },
+    async (request, reply) => {
+      const version = request.feedVersion ?? (await readVersion());
+      sendPage(request, reply, await cache.get(version, request.reader, { alertsOnly: true }));
       return reply;
     },
   );
