@@ -11,8 +11,6 @@ const PHONE_NUMBER = new RegExp(
   `((?<![\\w+$/-])(?:\\+?1${GAP}?)?(?:\\([2-9]\\d\\d\\)${GAP}?|[2-9]\\d\\d${GAP})[2-9]\\d\\d${GAP}\\d{4}(?!-?\\d))`,
 );
 
-export const isOpenableLink = (url: string): boolean => OPENABLE.test(url);
-
 function wordsOf(tokens: Token[]): string {
   return tokens
     .map((token) => {
@@ -35,7 +33,7 @@ function tame(inline: Token[], newToken: NewToken): Token[] {
   return inline.flatMap((token) => {
     if (token.type === "image") return text(wordsOf([token]));
     if (token.type === "link_open") {
-      const isKept = !linksKept.includes(true) && isOpenableLink(token.attrGet("href") ?? "");
+      const isKept = !linksKept.includes(true) && OPENABLE.test(token.attrGet("href") ?? "");
       linksKept.push(isKept);
       return isKept ? token : [];
     }
@@ -66,7 +64,7 @@ export function safeMarkdown(): MarkdownIt {
   return (shared ??= configure());
 }
 
-/** The words of some Markdown on one line. With `max`, cut to that many visible characters. */
+/** The words of some Markdown on one line. With `max`, cut between words to at most that many visible characters. */
 export function plainText(markdown: string, max: number = Infinity): string {
   // An excerpt needs only the opening, with room for the marks and addresses that will be dropped.
   const opening = markdown.slice(0, max * 10);
@@ -74,7 +72,10 @@ export function plainText(markdown: string, max: number = Infinity): string {
   if (words.length <= max) return words;
   const characters: string[] = [];
   for (const character of splitGraphemes(words)) {
-    if (characters.length === max) return `${characters.slice(0, -1).join("").trimEnd()}…`;
+    if (characters.length === max) {
+      const lastGap = characters.lastIndexOf(" ");
+      return `${characters.slice(0, lastGap > max / 2 ? lastGap : -1).join("")}…`;
+    }
     characters.push(character);
   }
   return words;

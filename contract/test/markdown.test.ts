@@ -56,6 +56,7 @@ test("plain text keeps the words and cuts between visible characters", () => {
   expect(plainText("# Feast\n\n- **Fri**day\n- [Hall](https://example.org)")).toBe(
     "Feast Friday Hall",
   );
+  expect(plainText("For our children", 12)).toBe("For our…");
   expect(plainText("q̓q̓q̓", 3)).toBe("q̓q̓q̓");
   expect(plainText("q̓q̓q̓q̓", 3)).toBe("q̓q̓…");
 });

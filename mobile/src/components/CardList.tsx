@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useCallback, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
+import { LongList } from "../device/LongList";
+import type { LongListProps } from "../device/LongList.types";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { colours } from "../styles/tokens";
@@ -18,7 +19,10 @@ export interface ListQuery extends PendingQuery {
   fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
 }
 
-interface CardListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "onScroll"> {
+interface CardListProps<Item> extends Pick<
+  LongListProps<Item>,
+  "ref" | "getItemType" | "onScroll"
+> {
   query: ListQuery;
   items: readonly Item[];
   renderCard: (item: Item) => ReactElement;
@@ -26,12 +30,9 @@ interface CardListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" |
   empty: EmptyStateProps;
   /** Scrolls with the list, and spans the screen. */
   header?: ReactElement;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 const idOf = (item: { id: string }): string => item.id;
-// FlashList would otherwise hold its place, and new top rows would land out of sight.
-const FOLLOW_THE_TOP = { disabled: true };
 
 /** An endless list of cards, with its loading, failed and empty states and pull to refresh. */
 export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
@@ -52,7 +53,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
   }
 
   return (
-    <FlashList
+    <LongList
       {...list}
       data={items}
       keyExtractor={idOf}
@@ -61,7 +62,6 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       onRefresh={refresh}
       onEndReached={() => query.hasNextPage && !query.isFetchNextPageError && loadMore()}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={

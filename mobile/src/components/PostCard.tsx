@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useClock } from "../context/ClockProvider";
 import { useAddToCalendar } from "../hooks/useAddToCalendar";
+import { useCardPhotoWidth } from "../hooks/useCardPhotoWidth";
 import { strings } from "../i18n/en";
 import { navigator } from "../navigations/routes";
 import { shared } from "../styles/shared";
@@ -14,6 +15,7 @@ import { Button } from "./Button";
 import { DateTile } from "./DateTile";
 import { LikeButton } from "./LikeButton";
 import { Photo } from "./Photo";
+import type { PillProps } from "./Pill";
 import { PillRow } from "./PillRow";
 import { styles } from "./PostCard.styles";
 import { postPills } from "./postPills";
@@ -21,22 +23,29 @@ import { Touchable } from "./Touchable";
 
 const { feed } = strings;
 
-export const PostCard = memo(function PostCard({
-  post,
-  isPinned,
-}: {
+const STANDINGS = {
+  pinned: { label: feed.pinned, tone: "brand", icon: "thumbtack" },
+  featured: { label: feed.featured, tone: "brand", icon: "star" },
+} satisfies Record<string, PillProps>;
+
+export interface PostCardProps {
   post: Post;
-  isPinned?: boolean;
-}): ReactElement {
+  /** Why it stands above the list. */
+  standing?: keyof typeof STANDINGS;
+}
+
+export const PostCard = memo(function PostCard({ post, standing }: PostCardProps): ReactElement {
   const clock = useClock();
   const addToCalendar = useAddToCalendar();
+  const photoWidth = useCardPhotoWidth();
   const event = eventWords(post, clock);
+  const tiled = hasLargeText ? null : event;
   const gist = gistOf(post, clock);
   const age = post.publishAt && capitalised(formatAgo(post.publishAt, clock));
   const pills = postPills(post, clock);
-  if (isPinned) pills.unshift({ label: feed.pinned, tone: "brand", icon: "thumbtack" });
+  if (standing) pills.unshift(STANDINGS[standing]);
+  const isPinned = standing === "pinned";
   const [picture] = post.images;
-  const tiled = hasLargeText ? null : event;
   // A tile says "event" by itself, and a pin needs the room.
   const shownPills =
     tiled || isPinned ? pills.filter(({ label }) => label !== kindOf(post)) : pills;
@@ -45,21 +54,21 @@ export const PostCard = memo(function PostCard({
     <View style={[shared.card, styles.card, isPinned && styles.pinned]}>
       <Touchable
         role="link"
-        label={[post.title, ...pills.map(({ label }) => label), gist, age]
+        label={[post.title, ...pills.map(({ label }) => label), ...gist, age]
           .filter(Boolean)
           .join(". ")}
         onPress={() => navigator.navigate("PostDetail", { id: post.id })}
         style={shared.stack}
       >
-        {picture && <Photo picture={picture} width={480} style={styles.photo} />}
+        {picture && <Photo picture={picture} width={photoWidth} style={styles.photo} />}
         <View style={styles.summary}>
           {tiled && <DateTile day={tiled.firstDay} />}
           <View style={styles.words}>
             {shownPills.length > 0 && <PillRow pills={shownPills} />}
             <AppText variant="subheading">{post.title}</AppText>
-            {gist !== "" && (
+            {gist.length > 0 && (
               <AppText variant="small" tone="secondary">
-                {tiled ? gistBesideTile(tiled, post.location, clock) : gist}
+                {(tiled ? gistBesideTile(tiled, post.location, clock) : gist).join("\n")}
               </AppText>
             )}
           </View>

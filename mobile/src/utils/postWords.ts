@@ -24,8 +24,11 @@ import {
 const { feed, formats } = strings;
 const EXCERPT_LENGTH = 110;
 
-export const dotted = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(" · ");
+type Part = string | null | undefined | false;
+
+const present = (...parts: Part[]): string[] => parts.flatMap((part) => part || []);
+
+export const dotted = (...parts: Part[]): string => present(...parts).join(" · ");
 
 export function kindOf({ kind, category, alert }: Post): string {
   if (kind === "alert") return alert?.endedAt ? feed.endedAlert : feed.alert;
@@ -83,22 +86,22 @@ export function closingWords({ jobClosesAt }: Post, clock: Clock): string {
     : feed.closedOn(day);
 }
 
-/** The line under a card's title: what a reader most needs of this type of post. */
-export function gistOf(post: Post, clock: Clock): string {
+/** The lines under a card's title: what a reader most needs of this type of post. */
+export function gistOf(post: Post, clock: Clock): string[] {
   const event = eventWords(post, clock);
-  if (event) return dotted(event.days, event.hours, event.yourHours, post.location);
-  if (post.category === "job") return dotted(closingWords(post, clock), post.location);
+  if (event) return present(dotted(event.days, event.hours), event.yourHours, post.location);
+  if (post.category === "job") return present(closingWords(post, clock), post.location);
   if (post.category === "document" && post.document) {
-    return dotted(post.document.name, fileFacts(post.document));
+    return [dotted(post.document.name, fileFacts(post.document))];
   }
-  return plainText(post.body, EXCERPT_LENGTH);
+  return present(plainText(post.body, EXCERPT_LENGTH));
 }
 
 /** The same for an event whose date is already on a tile beside it. */
-export function gistBesideTile(event: EventWords, place: string | null, clock: Clock): string {
+export function gistBesideTile(event: EventWords, place: string | null, clock: Clock): string[] {
   const isOneNearDay = event.firstDay === event.lastDay && isThisYear(event.firstDay, clock);
   const days = isOneNearDay
     ? inZone(event.start, clock.zone).format(feed.tile.weekday)
     : event.days;
-  return [dotted(days, event.hours), event.yourHours, place].filter(Boolean).join("\n");
+  return present(dotted(days, event.hours), event.yourHours, place);
 }

@@ -11,8 +11,14 @@ export const styles = StyleSheet.create({
   },
   caption: { padding: space.lg, paddingTop: space.xl },
   kind: { flexDirection: "row", alignItems: "center", gap: space.xs },
-  dots: { flexDirection: "row", justifyContent: "center", marginBottom: -space.md },
-  dotTarget: { alignItems: "center", justifyContent: "center" },
+  dots: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    marginBottom: -space.md,
+  },
+  stepper: { alignItems: "center", justifyContent: "center" },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colours.outline },
   chosenDot: { width: 20, backgroundColor: colours.brand },
 });

@@ -3,13 +3,14 @@ import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
-import { Icon } from "../../components/Icon";
+import { Icon, type IconName } from "../../components/Icon";
 import { Photo } from "../../components/Photo";
 import { postPills } from "../../components/postPills";
 import { Touchable } from "../../components/Touchable";
 import { useClock } from "../../context/ClockProvider";
 import { Pager } from "../../device/Pager";
 import { textScale } from "../../device/typefaces";
+import { useCardPhotoWidth } from "../../hooks/useCardPhotoWidth";
 import { strings } from "../../i18n/en";
 import { navigator } from "../../navigations/routes";
 import { shared } from "../../styles/shared";
@@ -24,15 +25,16 @@ function Slide({ post }: { post: Post }): ReactElement {
   const clock = useClock();
   const kind = feed.featuredAs(dotted(...postPills(post, clock).map(({ label }) => label)));
   const gist = gistOf(post, clock);
+  const photoWidth = useCardPhotoWidth();
   const [picture] = post.images;
   return (
     <Touchable
       role="link"
-      label={`${post.title}. ${kind}. ${gist}`}
+      label={[post.title, kind, ...gist].join(". ")}
       onPress={() => navigator.navigate("PostDetail", { id: post.id })}
       style={styles.slide}
     >
-      {picture && <Photo picture={picture} width={480} style={StyleSheet.absoluteFill} />}
+      {picture && <Photo picture={picture} width={photoWidth} style={StyleSheet.absoluteFill} />}
       <LinearGradient
         colors={[colours.clear, colours.scrim, colours.shade]}
         locations={[0, 0.3, 1]}
@@ -47,8 +49,8 @@ function Slide({ post }: { post: Post }): ReactElement {
         <AppText variant="heading" tone="onBrand" numberOfLines={3}>
           {post.title}
         </AppText>
-        <AppText variant="small" tone="onBrand" numberOfLines={1}>
-          {gist}
+        <AppText variant="small" tone="onBrand" numberOfLines={2}>
+          {dotted(...gist)}
         </AppText>
       </LinearGradient>
     </Touchable>
@@ -60,21 +62,30 @@ export function FeaturedCarousel({ posts }: { posts: Post[] }): ReactElement {
   const [chosen, setChosen] = useState(0);
   const index = Math.min(chosen, posts.length - 1);
   const pages = posts.map((post) => <Slide key={post.id} post={post} />);
+
+  function stepper(step: number, icon: IconName): ReactElement {
+    const target = (index + step + posts.length) % posts.length;
+    return (
+      <Touchable
+        label={feed.showFeatured(target + 1, posts.length)}
+        onPress={() => setChosen(target)}
+        style={styles.stepper}
+      >
+        <Icon name={icon} size={14} />
+      </Touchable>
+    );
+  }
+
   return (
     <View role="group" aria-label={feed.featured}>
       <Pager pages={pages} index={index} onIndexChange={setChosen} height={HEIGHT} />
       {posts.length > 1 && (
         <View style={styles.dots}>
+          {stepper(-1, "chevron-left")}
           {posts.map((post, position) => (
-            <Touchable
-              key={post.id}
-              label={feed.showFeatured(position + 1, posts.length)}
-              onPress={() => setChosen(position)}
-              style={styles.dotTarget}
-            >
-              <View style={[styles.dot, position === index && styles.chosenDot]} />
-            </Touchable>
+            <View key={post.id} style={[styles.dot, position === index && styles.chosenDot]} />
           ))}
+          {stepper(1, "chevron-right")}
         </View>
       )}
     </View>

@@ -1,7 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
-import type { FlashListRef } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { type ReactElement, useMemo, useRef, useState } from "react";
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { alertsQuery, type FeedFilter, feedQuery } from "../../api/feed";
 import { refreshQueries } from "../../api/serverCache";
@@ -12,6 +11,7 @@ import type { EmptyStateProps } from "../../components/EmptyState";
 import { Notice } from "../../components/Notice";
 import { PostCard } from "../../components/PostCard";
 import { useClock } from "../../context/ClockProvider";
+import type { LongListRef } from "../../device/LongList.types";
 import { strings } from "../../i18n/en";
 import { useIsOffline } from "../../store/connection";
 import { useOwner } from "../../store/session";
@@ -27,8 +27,8 @@ const READING_OFFSET = 300;
 const typeOf = (row: FeedRow): string => row.type;
 
 function renderRow(row: FeedRow): ReactElement {
-  if (row.type === "featured") return <FeaturedCarousel posts={row.posts} />;
-  if (row.type !== "month") return <PostCard post={row.post} isPinned={row.type === "pinned"} />;
+  if (row.type === "carousel") return <FeaturedCarousel posts={row.posts} />;
+  if (row.type === "post") return <PostCard post={row.post} standing={row.standing} />;
   return (
     <AppText level={2} variant="subheading">
       {row.title}
@@ -55,10 +55,11 @@ export function FeedList({
   const query = useInfiniteQuery(feedQuery(filter));
   const { data } = query;
   const clock = useClock();
-  const list = useRef<FlashListRef<FeedRow>>(null);
+  const list = useRef<LongListRef>(null);
   useScrollToTop(list);
 
   const viewKey = JSON.stringify([useOwner(), filter]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
   const [hold, setHold] = useState<{ viewKey: string; until: string | null } | null>(null);
   const until = hold?.viewKey === viewKey && !filter.view ? hold.until : null;
   const newest = newestIn(data);

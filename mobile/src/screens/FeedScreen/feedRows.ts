@@ -2,12 +2,14 @@ import { inZone, matchesSearch, type Post } from "@tribal-news/contract";
 import { cachedPosts } from "../../api/cachedPosts";
 import type { FeedData, FeedFilter } from "../../api/feed";
 import { itemsOf } from "../../api/paged";
+import type { PostCardProps } from "../../components/PostCard";
 import { strings } from "../../i18n/en";
+import { hasLargeText } from "../../styles/tokens";
 import { type Clock, isThisYear } from "../../utils/when";
 
 export type FeedRow = { id: string } & (
-  | { type: "post" | "pinned"; post: Post }
-  | { type: "featured"; posts: Post[] }
+  | ({ type: "post" } & PostCardProps)
+  | { type: "carousel"; posts: Post[] }
   | { type: "month"; title: string }
 );
 
@@ -22,13 +24,13 @@ export function feedRows(data: FeedData | undefined, until: string | null): Feed
         !(until && publishAt && publishAt > until) && !shown.has(id) && shown.add(id),
     );
   const first = data?.pages[0];
-  const rows = take(first?.pinned ? [first.pinned] : []).map((post): FeedRow => ({
-    id: post.id,
-    type: "pinned",
-    post,
-  }));
+  const marked = (posts: Post[], standing: PostCardProps["standing"]): FeedRow[] =>
+    posts.map((post) => ({ id: post.id, type: "post", post, standing }));
+  const rows = marked(take(first?.pinned ? [first.pinned] : []), "pinned");
   const featured = take(first?.featured ?? []);
-  if (featured.length > 0) rows.push({ id: "featured", type: "featured", posts: featured });
+  // A slide's height is fixed, and would cut large text off.
+  if (hasLargeText) rows.push(...marked(featured, "featured"));
+  else if (featured.length > 0) rows.push({ id: "carousel", type: "carousel", posts: featured });
   return rows.concat(take(itemsOf(data)).map(rowOf));
 }
 
