@@ -1,10 +1,10 @@
-const { tasks } = require("expo-task-manager");
+const { registered, runTasks } = require("./native/tasks");
 
-const registered = new Set();
+jest.mock("expo-background-task/build/ExpoBackgroundTaskModule", () => require("./native/tasks"));
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
 module.exports = {
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name) => void registered.add(name),
-  triggerTaskWorkerForTestingAsync: () =>
-    Promise.all([...registered].map((name) => tasks.get(name)())),
+  ...jest.requireActual("expo-background-task"),
+  registered,
+  triggerTaskWorkerForTestingAsync: runTasks,
 };

@@ -27,6 +27,13 @@ jest.mock("../../node_modules/expo-calendar/src/ExpoCalendar", () => {
       phone.entries.push(entry);
       return { ...entry };
     }
+    async listEvents(from, to) {
+      return phone.entries
+        .filter(
+          (each) => each.calendarId === this.id && each.startDate <= to && each.endDate >= from,
+        )
+        .map((entry) => ({ ...entry }));
+    }
   }
   const allowed =
     (work) =>
@@ -43,12 +50,6 @@ jest.mock("../../node_modules/expo-calendar/src/ExpoCalendar", () => {
     requestCalendarPermissions: async () => ({ granted: phone.isAllowed }),
     getCalendars: allowed(() => phone.calendars.map((calendar) => ({ ...calendar }))),
     getDefaultCalendarSync: () => ({ ...phone.calendars.find(({ isPrimary }) => isPrimary) }),
-    getEventById: allowed((id) => ({ ...phone.entries.find((entry) => entry.id === id) })),
-    listEvents: allowed((ids, from, to) =>
-      phone.entries.filter(
-        (entry) => ids.includes(entry.calendarId) && entry.startDate <= to && entry.endDate >= from,
-      ),
-    ),
   };
 });
 

@@ -1,45 +1,17 @@
-const listeners = new Set();
-const channels = new Map();
-let lastResponse = null;
+const NATIVE_HALVES = [
+  "NotificationChannelGroupManager",
+  "NotificationChannelManager",
+  "TopicSubscriptionModule",
+  "NotificationPermissionsModule",
+  "NotificationPresenterModule",
+  "NotificationScheduler",
+  "NotificationsEmitterModule",
+  "NotificationsHandlerModule",
+];
+const native = require("./native/notifications");
 
-/** The phone's side: `raised` is everything ever shown, and `tray` what is showing, by identifier. */
-const phone = {
-  raised: [],
-  tray: new Map(),
-  isAllowed: true,
-  tap(request) {
-    phone.tray.delete(request.identifier);
-    lastResponse = { notification: { request } };
-    listeners.forEach((listener) => listener(lastResponse));
-  },
-  reset() {
-    Object.assign(phone, { raised: [], tray: new Map(), isAllowed: true });
-    channels.clear();
-    lastResponse = null;
-  },
-};
+for (const name of NATIVE_HALVES) jest.doMock(`expo-notifications/build/${name}`, () => native);
+// It only renews a token for Expo's push service, which the app never asks for.
+jest.doMock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));
 
-const permissions = async () => ({ granted: phone.isAllowed, canAskAgain: false });
-
-module.exports = {
-  phone,
-  AndroidImportance: { NONE: 2, DEFAULT: 5, MAX: 7 },
-  AndroidNotificationVisibility: { PUBLIC: 1 },
-  setNotificationHandler() {},
-  getPermissionsAsync: permissions,
-  requestPermissionsAsync: permissions,
-  setNotificationChannelAsync: async (id, channel) => void channels.set(id, channel),
-  getNotificationChannelAsync: async (id) => channels.get(id) ?? null,
-  async scheduleNotificationAsync(request) {
-    phone.raised.push(request);
-    phone.tray.set(request.identifier, request);
-  },
-  dismissNotificationAsync: async (id) => void phone.tray.delete(id),
-  dismissAllNotificationsAsync: async () => phone.tray.clear(),
-  getLastNotificationResponse: () => lastResponse,
-  clearLastNotificationResponse: () => void (lastResponse = null),
-  addNotificationResponseReceivedListener(listener) {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  },
-};
+module.exports = { ...jest.requireActual("expo-notifications"), phone: native.phone };

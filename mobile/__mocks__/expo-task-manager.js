@@ -1,3 +1,3 @@
-const tasks = new Map();
+jest.mock("expo-task-manager/build/ExpoTaskManager", () => require("./native/tasks"));
 
-module.exports = { tasks, defineTask: (name, task) => void tasks.set(name, task) };
+module.exports = jest.requireActual("expo-task-manager");

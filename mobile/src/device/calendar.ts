@@ -45,7 +45,7 @@ function usualCalendar(writable: Calendar.ExpoCalendar[]): Calendar.ExpoCalendar
 
 /**
  * The entry is known by the link in its notes, not by a saved id: Android still finds a deleted entry
- * by id, and ids do not outlast a new install.
+ * by id, and iOS lists entries under one kind of id but looks them up by another.
  */
 async function findEntry(
   calendars: Calendar.ExpoCalendar[],
@@ -55,9 +55,11 @@ async function findEntry(
   for (const start of new Set(starts)) {
     if (start === null) continue;
     const at = toMillis(start);
-    const nearby = await Calendar.listEvents(calendars, new Date(at - DAY), new Date(at + DAY));
-    const entry = nearby.find(({ notes }) => notes?.includes(postId));
-    if (entry) return Calendar.ExpoCalendarEvent.get(entry.id);
+    const nearby = await Promise.all(
+      calendars.map((calendar) => calendar.listEvents(new Date(at - DAY), new Date(at + DAY))),
+    );
+    const entry = nearby.flat().find(({ notes }) => notes?.includes(postId));
+    if (entry) return entry;
   }
   return null;
 }
