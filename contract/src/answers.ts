@@ -7,7 +7,7 @@ import {
   MAX_ANSWER_LENGTH,
 } from "./forms";
 import { mediaKeySchema } from "./media";
-import { textProblem } from "./text";
+import { isBlankText, textProblem } from "./text";
 
 type Reading = { value: Answer; problem?: undefined } | { value?: undefined; problem: string };
 
@@ -88,7 +88,7 @@ export function answerTo({ key }: FormField, answers: Answers): Answer {
 }
 
 export function isBlank(answer: Answer): boolean {
-  if (typeof answer === "string") return answer.trim() === "";
+  if (typeof answer === "string") return isBlankText(answer);
   return answer === null || (Array.isArray(answer) && answer.length === 0);
 }
 

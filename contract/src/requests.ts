@@ -1,6 +1,6 @@
 import { idSchema, pageQuerySchema } from "./common";
 import { mediaKeySchema, storedFileSchema } from "./media";
-import { line, prose, visibleLength } from "./text";
+import { isBlankText, line, prose, visibleLength } from "./text";
 import { z } from "./zod";
 
 export const MIN_REASON_LENGTH = 5;
@@ -49,7 +49,7 @@ export const requestAnswerSchema = z
     if (status === "rejected" && visibleLength(reason?.trim() ?? "") < MIN_REASON_LENGTH) {
       refuse("reason", `Give a reason of at least ${MIN_REASON_LENGTH} characters.`);
     }
-    if (status === "corrected" && !correctionText?.trim()) {
+    if (status === "corrected" && isBlankText(correctionText ?? "")) {
       refuse("correctionText", "Say what should be corrected.");
     }
   });

@@ -59,12 +59,19 @@ function shownText(markdown: string): string {
     .replace(/\*/g, "");
 }
 
-/** The other way that people type some words: `Alaksen` for `d’Alaksen`, `BC` for `B.C.`. */
+/** Signs that stand in for letters of SENĆOŦEN and Ktunaxa on keyboards without them, and `ƛ`. */
+const OTHER_SPELLINGS: Record<string, string> = { "¸": "", "₭": "k", "¢": "c", ǂ: "l", ƛ: "l" };
+
+/**
+ * The other way that people type some words: `Alaksen` for `d’Alaksen`, `BC` for `B.C.`, `Hall` for
+ * `Where:Hall`.
+ */
 function respell(text: string): string {
   return text
     .replace(/(^|\s)(?:l|d|qu)['’]/gi, " ")
     .replace(/(\S)\.(?=\S)/g, "$1")
-    .replace(/ƛ/g, "l");
+    .replace(/:(?=[A-Z\d])/g, " ")
+    .replace(/[^ -~]/g, (sign) => OTHER_SPELLINGS[sign] ?? sign);
 }
 
 export type Searchable = Pick<Post, "title" | "body" | "location" | "alert">;

@@ -5,6 +5,9 @@ const MAX_CODE_POINTS_IN_CHARACTER = 32;
 // PostgreSQL cannot hold NUL, and UTF-8 cannot hold half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+/** True for spaces alone, the zero-width ones that pasting brings along included. */
+export const isBlankText = (text: string): boolean => !/[^\s\u200b-\u200f\u2060]/.test(text);
+
 /** Counts characters as a reader sees them: `q̓` is one. */
 export function visibleLength(text: string): number {
   return Array.from(splitGraphemes(text)).length;
@@ -26,7 +29,7 @@ export function textProblem(text: string, max: number): string | null {
 
 function limited(schema: z.ZodString, max: number, whenBlank?: string): z.ZodString {
   return schema.superRefine((text, context) => {
-    const message = whenBlank && text.trim() === "" ? whenBlank : textProblem(text, max);
+    const message = whenBlank && isBlankText(text) ? whenBlank : textProblem(text, max);
     if (message) context.addIssue({ code: "custom", message });
   });
 }

@@ -31,6 +31,10 @@ export function alertColumns(
   if (isScheduled(row, now)) {
     throw invalid({ publishAt: "An alert cannot be scheduled. Send it when it is needed." });
   }
+  if (sent && row.publishAt !== before?.publishAt) {
+    // Other alerting systems refer to the first message by its time.
+    throw conflict("alert_sent", "This alert has been sent, so its time cannot change.");
+  }
   if (sent) return sentAlertColumns(sent);
   if (before?.wentLiveAt) {
     throw conflict("already_published", "A published post cannot become an alert. Send a new one.");

@@ -34,6 +34,9 @@ export function newAlert(input: AlertInput, startsAt: number): AlertState {
   };
 }
 
+export const isInEffect = ({ alertEndsAt }: AlertColumns, now: number): boolean =>
+  alertEndsAt !== null && alertEndsAt > now;
+
 /** Expiry is applied on reading, so that it holds on the dot whether or not a job has run. */
 export function readAlert({ alert, alertEndsAt }: AlertColumns, now: number): AlertState | null {
   if (alert === null) return null;
@@ -73,7 +76,8 @@ export function applyUpdate(state: AlertState, input: AlertUpdateInput, now: num
   const ending = input.allClear ? "allClear" : input.withdrawn ? "withdrawn" : null;
   const { severity = state.severity, instructions = state.instructions, area = state.area } = input;
   // A warning that becomes an emergency must not run out at the warning's time.
-  const { expiresAt = severity === "emergency" ? null : state.expiresAt } = input;
+  const standingExpiry = severity === "emergency" ? null : state.expiresAt;
+  const expiresAt = ending || input.expiresAt === undefined ? standingExpiry : input.expiresAt;
   const createdAt = toIso(now);
   const next: AlertState = {
     ...state,

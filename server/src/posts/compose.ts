@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { dayInZone, DEFAULT_TOPICS, type PostInput, type Zone } from "@tribal-news/contract";
+import {
+  dayInZone,
+  DEFAULT_TOPICS,
+  type PostInput,
+  SECOND,
+  type Zone,
+} from "@tribal-news/contract";
 import { alertColumns } from "../alerts/editing";
 import { toFlag } from "../db/columns";
 import type { PostRow } from "../db/tables/posts";
@@ -80,6 +86,12 @@ function previousStart(
   return isSameStart ? before.previousEventStart : before.eventStart;
 }
 
+/** Calendars tell an event's edits apart by their second, so no two may share one. */
+function editTime({ eventStart, editedAt }: PostRow, now: number): number {
+  if (eventStart === null || editedAt === null) return now;
+  return Math.max(now, (Math.floor(editedAt / SECOND) + 1) * SECOND);
+}
+
 /** The row that stores `input`. What follows from going live is left to `savePost`. */
 export function composeRow(input: PostInput, occasion: Occasion): PostRow {
   const { now, before, authorId } = occasion;
@@ -99,7 +111,7 @@ export function composeRow(input: PostInput, occasion: Occasion): PostRow {
     listedAt: publishAt ?? now,
     wentLiveAt: before?.wentLiveAt ?? null,
     dueAt: null,
-    editedAt: isEdited ? now : (before?.editedAt ?? null),
+    editedAt: isEdited ? editTime(before, now) : (before?.editedAt ?? null),
     authorId,
     featured: toFlag(input.featured && !isAlert),
     pinned: toFlag(input.pinned && !isAlert),

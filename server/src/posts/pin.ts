@@ -19,14 +19,19 @@ export async function findPin(db: Db, now: number): Promise<{ id: string; title:
   return pin ?? null;
 }
 
-/** Unpins every other post that has had its turn. Drafts and scheduled pins keep waiting for theirs. */
-export async function displacePins(tx: Tx, newPinId: string): Promise<void> {
-  await tx
+/**
+ * Unpins every other post that has had its turn, and returns their ids. Drafts and scheduled pins keep
+ * waiting for theirs.
+ */
+export async function displacePins(tx: Tx, newPinId: string): Promise<string[]> {
+  const displaced = await tx
     .updateTable("posts")
     .set({ pinned: 0 })
     .where("pinned", "=", PINNED)
     .where("id", "!=", newPinId)
     .where("wentLiveAt", "is not", null)
     .where("dueAt", "is", null)
+    .returning("id")
     .execute();
+  return displaced.map(({ id }) => id);
 }

@@ -108,12 +108,11 @@ test("the calendar holds timed events in UTC and all-day ones by the Nation's da
   );
 });
 
-test("an event's file keeps its UID and raises its SEQUENCE as it is moved and cancelled", async () => {
+test("an event's file keeps its UID and raises its SEQUENCE at each edit, even within one second", async () => {
   const { publishEvent, admin } = await setUp();
   const { id } = await publishEvent({ audienceGroupIds: [STAFF] });
   const sequences = [];
   for (const change of [{}, { eventStart: "2027-07-11T22:00:00Z" }, { cancelled: true }]) {
-    setClock(Date.now() + 1000);
     await admin.patch(`/admin/posts/${id}`, change);
     const file = await admin.get(`/posts/${id}/event.ics`);
     expect(lines(file)).toContain(`UID:${id}`);

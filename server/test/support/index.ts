@@ -2,10 +2,11 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { inject, onTestFinished, vi } from "vitest";
+import { PASSWORD } from "./client";
 import { startCommunity } from "./community";
 import { createDatabase } from "./postgresCluster";
 
-export { PASSWORD } from "./client";
+export { PASSWORD };
 
 /** Settings for an empty store on the database that this run of the suite uses. */
 export async function emptyDatabase() {
@@ -26,6 +27,34 @@ export function setClock(instant) {
   vi.setSystemTime(new Date(instant));
   onTestFinished(() => vi.useRealTimers());
 }
+
+/**
+ * `testCommunity` with an `admin`, and with the clock stopped at `now` if that is given. `at` moves
+ * the clock and keeps the administrator signed in.
+ */
+export async function testConsole({ now, ...options } = {}) {
+  if (now) setClock(now);
+  const community = await testCommunity(options);
+  const admin = await community.join({ role: "admin" });
+  async function at(instant) {
+    setClock(instant);
+    const credentials = { email: admin.user.email, password: PASSWORD };
+    admin.session = await community.guest.post("/auth/login", credentials);
+  }
+  return {
+    ...community,
+    admin,
+    at,
+    edit: ({ id }, changes) => admin.patch(`/admin/posts/${id}`, changes),
+    /** The status and the code or fields of a refused edit. */
+    async refusalOf({ id }, changes) {
+      const { status, body } = await admin.send("PATCH", `/admin/posts/${id}`, changes);
+      return [status, body.fields ? Object.keys(body.fields).join() : body.code];
+    },
+  };
+}
+
+export const titlesOf = ({ items }) => items.map(({ title }) => title);
 
 /** An empty folder, removed when the test ends. */
 export function scratchFolder() {
