@@ -5,8 +5,8 @@ import {
   type Page,
   toIso,
 } from "@tribal-news/contract";
-import type { Selectable } from "kysely";
-import { type Account, ANY_ACCOUNT, groupIdsOf } from "../audience";
+import type { ExpressionOrFactory, Selectable, SqlBool } from "kysely";
+import { type Account, ANY_ACCOUNT, audienceKeys, groupIdsOf } from "../audience";
 import { after, PAGE_LIMIT, type Position, toPage } from "../db/paging";
 import type { Db, Tables } from "../db/schema";
 import { conflict, notFound } from "../http/refusal";
@@ -39,7 +39,20 @@ async function toForms(db: Db, rows: FormRow[]): Promise<ManagedForm[]> {
   }));
 }
 
-async function toFormPage(db: Db, rows: FormRow[]): Promise<Page<ManagedForm>> {
+async function readPage(
+  db: Db,
+  filter: ExpressionOrFactory<Tables, "forms", SqlBool>,
+  from: Position | null,
+): Promise<Page<ManagedForm>> {
+  const rows = await db
+    .selectFrom("forms")
+    .selectAll()
+    .where(filter)
+    .where(after(from, ["createdAt", "id"]))
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(PAGE_LIMIT)
+    .execute();
   const { items, nextCursor } = toPage(rows, ({ createdAt, id }) => ({ at: createdAt, id }));
   return { items: await toForms(db, items), nextCursor };
 }
@@ -51,36 +64,23 @@ export async function loadForm(db: Db, id: string): Promise<ManagedForm> {
   return form;
 }
 
-export async function loadVisibleForm(db: Db, account: Account, id: string): Promise<Form> {
-  await db
-    .selectFrom("formAudiences")
-    .select("formId")
-    .where("formId", "=", id)
-    .where("audienceKey", "in", formKeys(account))
-    .executeTakeFirstOrThrow(notFound);
-  return loadForm(db, id);
-}
+/** Whether the account may fill the form in, when it is open. */
+export const isInAudience = (account: Account, { audienceGroupIds }: Form): boolean =>
+  audienceKeys(audienceGroupIds, ANY_ACCOUNT).some((key) => formKeys(account).includes(key));
 
 export async function loadOpenForm(db: Db, account: Account, id: string): Promise<Form> {
-  const form = await loadVisibleForm(db, account, id);
+  const form = await loadForm(db, id);
+  if (!isInAudience(account, form)) throw notFound();
   if (!form.open) throw conflict("form_closed", "This form is closed.");
   return form;
 }
 
-export async function listAllForms(db: Db, from: Position | null): Promise<Page<ManagedForm>> {
-  const rows = await db
-    .selectFrom("forms")
-    .selectAll()
-    .where(after(from, ["createdAt", "id"]))
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT)
-    .execute();
-  return toFormPage(db, rows);
+export function listAllForms(db: Db, from: Position | null): Promise<Page<ManagedForm>> {
+  return readPage(db, (eb) => eb.and([]), from);
 }
 
-/** The open forms aimed at this account, and the closed ones that it has worked on. */
-export async function listVisibleForms(
+/** Open forms aimed at this account, closed ones that it has a draft of, and all that it submitted. */
+export function listVisibleForms(
   db: Db,
   account: Account,
   from: Position | null,
@@ -90,26 +90,18 @@ export async function listVisibleForms(
     .selectFrom("formAudiences")
     .select("formId")
     .where(after(from, ["createdAt", "formId"]));
-  const workedOn = db
-    .selectFrom("submissions")
-    .select("formId")
+  const submitted = db.selectFrom("submissions").select("formId").where("userId", "=", account.id);
+  const drafted = db
+    .selectFrom("drafts")
+    .select("drafts.formId")
     .where("userId", "=", account.id)
-    .union(
-      db
-        .selectFrom("drafts")
-        .select("formId")
-        .where("userId", "=", account.id)
-        .where("answers", "is not", null),
-    );
-  const own = db
-    .selectFrom(workedOn.as("own"))
-    .select("own.formId")
+    .where("answers", "is not", null)
     .where((eb) =>
       eb.exists(
         eb
           .selectFrom("formAudiences as aim")
           .select("aim.formId")
-          .whereRef("aim.formId", "=", "own.formId")
+          .whereRef("aim.formId", "=", "drafts.formId")
           .where("aim.audienceKey", "in", keys),
       ),
     );
@@ -127,14 +119,5 @@ export async function listVisibleForms(
       )
       .select("formId"),
   );
-  const rows = await db
-    .selectFrom("forms")
-    .selectAll()
-    .where("id", "in", own.unionAll(newestOpen))
-    .where(after(from, ["createdAt", "id"]))
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT)
-    .execute();
-  return toFormPage(db, rows);
+  return readPage(db, (eb) => eb("id", "in", submitted.unionAll([drafted, ...newestOpen])), from);
 }

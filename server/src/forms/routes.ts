@@ -2,9 +2,7 @@ import {
   doneSchema,
   draftInputSchema,
   draftSchema,
-  type Form,
   idParamsSchema,
-  type MyForm,
   myFormSchema,
   pageOf,
   pageQuerySchema,
@@ -12,30 +10,15 @@ import {
   submitInputSchema,
 } from "@tribal-news/contract";
 import { readCursor } from "../db/paging";
-import type { Db } from "../db/schema";
 import { accountOf } from "../http/access";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { formConsoleRoutes } from "./consoleRoutes";
-import { clearDraft, loadDrafts, saveDraft } from "./drafts";
-import { listVisibleForms, loadOpenForm, loadVisibleForm } from "./queries";
-import { loadOwnSubmissions, loadSubmission } from "./submissions";
+import { clearDraft, saveDraft } from "./drafts";
+import { loadOwnForm, withOwnWork } from "./ownForms";
+import { listVisibleForms, loadOpenForm } from "./queries";
+import { loadSubmission } from "./submissions";
 import { submitForm } from "./submit";
-
-/** Reads the person's work on these forms, and returns a function that adds it to one of them. */
-async function ownWork(db: Db, userId: string, forms: Form[]): Promise<(form: Form) => MyForm> {
-  const drafts = await loadDrafts(db, userId, forms);
-  const submissions = await loadOwnSubmissions(
-    db,
-    userId,
-    forms.map(({ id }) => id),
-  );
-  return (form) => ({
-    ...form,
-    draft: drafts.get(form.id) ?? null,
-    submission: submissions.find(({ formId }) => formId === form.id) ?? null,
-  });
-}
 
 export const formRoutes: Routes = async (app) => {
   const { db, write } = app.store;
@@ -48,18 +31,12 @@ export const formRoutes: Routes = async (app) => {
     async (request) => {
       const account = accountOf(request);
       const page = await listVisibleForms(db, account, readCursor(request.query.cursor));
-      return { ...page, items: page.items.map(await ownWork(db, account.id, page.items)) };
+      return { ...page, items: await withOwnWork(db, account, page.items) };
     },
   );
 
-  app.get(
-    "/forms/:id",
-    { schema: { params, response: { 200: myFormSchema } } },
-    async (request) => {
-      const account = accountOf(request);
-      const form = await loadVisibleForm(db, account, request.params.id);
-      return (await ownWork(db, account.id, [form]))(form);
-    },
+  app.get("/forms/:id", { schema: { params, response: { 200: myFormSchema } } }, (request) =>
+    loadOwnForm(db, accountOf(request), request.params.id),
   );
 
   app.put(
@@ -76,7 +53,7 @@ export const formRoutes: Routes = async (app) => {
   app.delete("/forms/:id/draft", { schema: { params, response: { 200: doneSchema } } }, (request) =>
     write(async (tx) => {
       const account = accountOf(request);
-      const form = await loadVisibleForm(tx, account, request.params.id);
+      const form = await loadOwnForm(tx, account, request.params.id);
       await clearDraft(tx, account.id, form.id);
       return { ok: true as const };
     }),

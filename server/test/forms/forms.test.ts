@@ -23,6 +23,22 @@ test("a form's audience decides who sees, drafts and submits it", async () => {
   expect((await inBand.get("/forms")).items).toEqual([]);
 });
 
+test("someone who leaves a form's audience still reads their submission, and nothing newer", async () => {
+  const { admin, join, addForm } = await testOffice();
+  const wren = await join({ groupIds: [band] });
+  const { id } = await addForm({ audienceGroupIds: [band], fields: [NAME] });
+  const body = { answers: { name: "Wren" }, baseRevision: 0 };
+  const submission = await wren.post(`/forms/${id}/submit`, body);
+  await admin.patch(`/admin/users/${wren.user.id}`, { groupIds: [] });
+  await admin.patch(`/admin/forms/${id}`, { fields: [NAME, SIZE] });
+
+  const kept = { id, open: false, fields: [NAME], draft: null, submission };
+  expect((await wren.get("/forms")).items).toMatchObject([kept]);
+  expect(await wren.get(`/forms/${id}`)).toMatchObject(kept);
+  expect((await wren.send("PUT", `/forms/${id}/draft`, body)).status).toBe(404);
+  expect((await wren.send("POST", `/forms/${id}/submit`, body)).status).toBe(404);
+});
+
 test("a closed form takes nothing, and stays listed for those who worked on it", async () => {
   const { admin, member, join, addForm } = await testOffice();
   const { id } = await addForm();
