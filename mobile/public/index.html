@@ -2,7 +2,10 @@
 <html lang="en-CA">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="theme-color" content="#1D1283" />
     <title>Community News</title>
     <link rel="manifest" href="/app/manifest.json" />
@@ -37,6 +40,17 @@
         outline: 3px solid #1f2937 !important;
         outline-offset: 1px;
         box-shadow: 0 0 0 6px #fff !important;
+      }
+      /* Scrolling regions and tabs touch the screen's edge, which would hide a ring outside them. */
+      div:not([role]):focus-visible,
+      nav :focus-visible {
+        outline-offset: -3px;
+        box-shadow: none !important;
+      }
+      /* A heading takes the focus only so that reading starts there. */
+      h1:focus-visible {
+        outline: none !important;
+        box-shadow: none !important;
       }
     </style>
   </head>

@@ -1,13 +1,16 @@
 import {
   type ComponentType,
-  useEffect,
   Fragment,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
+  useEffect,
+  useState,
 } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { regainFocus } from "../device/focus";
+import { NEVER_FOCUSED } from "../device/keys";
 import { useReducedMotion } from "../hooks/useReducedMotion";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
@@ -16,6 +19,7 @@ import { carryToastOver } from "../utils/toast";
 import { AppText } from "./AppText";
 import { styles } from "./BottomSheet.styles";
 import { RoundButton } from "./RoundButton";
+import { ScrollPage } from "./ScrollPage";
 import { ToastHost } from "./ToastHost";
 
 export interface BottomSheetProps {
@@ -38,11 +42,21 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => carryToastOver, []);
-  const buttons = footer && <View style={styles.footer}>{footer}</View>;
+  useEffect(() => regainFocus, []);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const buttons = footer && (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
   return (
     <Modal
       transparent
       statusBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
       animationType={useReducedMotion() ? "none" : "fade"}
       onRequestClose={onClose}
@@ -50,9 +64,16 @@ export function BottomSheet({
       <Root>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          onAccessibilityEscape={onClose}
           style={[styles.backdrop, { paddingTop: top + space.lg }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            {...NEVER_FOCUSED}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[shared.column, styles.sheet, { paddingBottom: bottom }]}>
             <View style={[shared.row, styles.header]}>
               <AppText level={2} variant="heading" style={shared.fill}>
@@ -60,16 +81,16 @@ export function BottomSheet({
               </AppText>
               <RoundButton onLight icon="times" label={strings.common.close} onPress={onClose} />
             </View>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <ScrollPage>
               <View style={styles.content}>{children}</View>
               {hasLargeText && buttons}
-            </ScrollView>
+            </ScrollPage>
             {!hasLargeText && buttons}
           </View>
         </KeyboardAvoidingView>
       </Root>
       {/* A modal covers the app's own toasts. */}
-      <ToastHost />
+      <ToastHost clearance={footerHeight} />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
+import { arrowKeyProps } from "../device/keys";
 import { shared } from "../styles/shared";
 import { Chip } from "./Chip";
 import { styles } from "./ChipRow.styles";
@@ -26,7 +27,7 @@ export function ChipRow<Value>({
         keyboardShouldPersistTaps="handled"
         style={shared.column}
       >
-        <View role="tablist" aria-label={label} style={styles.row}>
+        <View role="tablist" {...arrowKeyProps("moves")} aria-label={label} style={styles.row}>
           {choices.map((choice) => (
             <Chip
               key={choice.label}

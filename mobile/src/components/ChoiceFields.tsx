@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { arrowKeyProps } from "../device/keys";
 import { type Choice, ChoiceRow } from "./ChoiceRow";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
 interface OneOfFieldProps<Value> extends Omit<FieldProps<Value>, "value"> {
   choices: readonly Choice<Value>[];
   value: Value | null | undefined;
+  /** A choice closes the list, so the arrow keys only move through it. */
+  choosingCloses?: boolean;
 }
 
 export function OneOfField<Value>({
@@ -13,11 +16,16 @@ export function OneOfField<Value>({
   value,
   onChange,
   disabled,
+  choosingCloses,
   ...frame
 }: OneOfFieldProps<Value>): ReactElement {
   return (
     <FieldFrame {...frame}>
-      <View role="radiogroup" aria-label={frame.label}>
+      <View
+        role="radiogroup"
+        aria-label={frame.label}
+        {...arrowKeyProps(choosingCloses ? "moves" : "chooses")}
+      >
         {choices.map((choice) => (
           <ChoiceRow
             key={String(choice.value)}

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useId } from "react";
 import { View } from "react-native";
+import { describedByProps } from "../device/keys";
 import { shared } from "../styles/shared";
 import { AppText } from "./AppText";
 import { styles } from "./ChoiceRow.styles";
@@ -36,11 +37,13 @@ export function ChoiceRow({
   disabled,
 }: ChoiceRowProps): ReactElement {
   const isSwitch = role === "switch";
+  const hintId = useId();
   return (
     <Touchable
       role={role}
       label={label}
       accessibilityHint={hint}
+      {...(hint && describedByProps(hintId))}
       aria-checked={isOn}
       disabled={disabled}
       onPress={onPress}
@@ -55,7 +58,7 @@ export function ChoiceRow({
       <View style={shared.fill}>
         <AppText>{label}</AppText>
         {hint ? (
-          <AppText variant="small" tone="secondary">
+          <AppText id={hintId} variant="small" tone="secondary">
             {hint}
           </AppText>
         ) : null}

@@ -5,11 +5,11 @@ import { strings } from "../i18n/en";
 import type { BoundField } from "./Bound";
 import { Button } from "./Button";
 import { styles } from "./CredentialFields.styles";
-import { TextField } from "./TextField";
+import { TextField, type TextFieldProps } from "./TextField";
 
 const { accounts } = strings;
 
-type CredentialProps = BoundField<string> & { onSubmitEditing?: () => void };
+type CredentialProps = BoundField<string> & Pick<TextFieldProps, "onSubmitEditing" | "ref">;
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
 

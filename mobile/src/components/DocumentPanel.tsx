@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { LocalFile } from "../device/files.types";
 import { printFile } from "../device/printing";
 import { handOver, openFile, shareFile } from "../device/sharing";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { strings } from "../i18n/en";
 import { downloadDocument, lookForDocument, useDownloads } from "../store/keptFiles";
 import { shared } from "../styles/shared";
@@ -38,6 +39,7 @@ export function DocumentPanel({ file }: { file: StoredFile }): ReactElement {
   }
 
   const hasFailed = state?.status === "failed";
+  useAnnouncement(hasFailed ? media.downloadFailed : undefined);
   const label = hasFailed ? strings.common.retry : media.download;
   return (
     <View style={[shared.card, shared.stack]}>

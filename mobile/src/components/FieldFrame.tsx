@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { type PropsWithChildren, type ReactElement, useRef } from "react";
 import { View } from "react-native";
 import { shared } from "../styles/shared";
 import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
 
 /** What every field takes. `Bound` supplies `value`, `onChange` and `error` from a form. */
 export interface FieldProps<Value> {
@@ -14,24 +15,34 @@ export interface FieldProps<Value> {
 }
 
 type FieldFrameProps = PropsWithChildren<
-  Partial<Pick<FieldProps<unknown>, "label" | "hint" | "error">>
+  Partial<Pick<FieldProps<unknown>, "label" | "hint" | "error">> & {
+    /** Names the hint and the error, for the input to point at. */
+    notesId?: string;
+  }
 >;
 
 /** The label above an input, and its hint or error below. */
-export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  notesId,
+  children,
+}: FieldFrameProps): ReactElement {
+  const frame = useRef<View>(null);
   return (
-    <View style={shared.tightStack}>
+    <View ref={frame} collapsable={false} style={shared.tightStack}>
       {label ? <AppText variant="strong">{label}</AppText> : null}
       {children}
-      {hint ? (
-        <AppText variant="small" tone="secondary">
-          {hint}
-        </AppText>
-      ) : null}
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="smallStrong" tone="emergency">
-          {error}
-        </AppText>
+      {error || hint ? (
+        <View id={notesId} style={shared.tightStack}>
+          {error ? <FieldError message={error} label={label} frame={frame} /> : null}
+          {hint ? (
+            <AppText variant="small" tone="secondary">
+              {hint}
+            </AppText>
+          ) : null}
+        </View>
       ) : null}
     </View>
   );

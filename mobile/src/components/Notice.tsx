@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { shared } from "../styles/shared";
 import { colours, hasLargeText, tintOf, type Tone } from "../styles/tokens";
 import { AppText } from "./AppText";
@@ -20,11 +21,11 @@ export function Notice({
   icon = "info-circle",
   children,
 }: NoticeProps): ReactElement {
+  // Plain notices are part of the page. A coloured one tells of something that has happened.
+  useAnnouncement(tone !== "brand" && tone !== "secondary" && text);
+  const backgroundColor = tone === "caution" ? colours.cautionGround : tintOf(tone);
   return (
-    <View
-      aria-live="polite"
-      style={[styles.box, { borderColor: colours[tone], backgroundColor: tintOf(tone) }]}
-    >
+    <View aria-live="polite" style={[styles.box, { borderColor: colours[tone], backgroundColor }]}>
       {!hasLargeText && <Icon name={icon} tone={tone} />}
       <View style={[shared.fill, shared.stack]}>
         <AppText>{text}</AppText>

@@ -1,16 +1,19 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import type { ReactElement, ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useFrontScreen } from "../hooks/useFrontScreen";
 import { strings } from "../i18n/en";
 import { useIsOffline } from "../store/connection";
 import { shared } from "../styles/shared";
-import { hasLargeText } from "../styles/tokens";
+import { hasLargeText, TAB_BAR_HEIGHT } from "../styles/tokens";
 import { HeaderBand, type HeaderBandProps } from "./HeaderBand";
 import { NationLogo } from "./NationLogo";
 import { OfflineBanner } from "./OfflineBanner";
 import { RoundButton } from "./RoundButton";
 import { styles } from "./Screen.styles";
+import { type Reveal, ScrollPage } from "./ScrollPage";
 
 interface ScreenProps extends Omit<HeaderBandProps, "leading"> {
   /**
@@ -20,14 +23,14 @@ interface ScreenProps extends Omit<HeaderBandProps, "leading"> {
   layout?: "page" | "bleed" | "list";
   /** Buttons held at the bottom, above the keyboard. With large text they end the page instead. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  revealRef?: Ref<Reveal>;
   children: ReactNode;
 }
 
 export function Screen({
   layout = "page",
   footer,
-  scrollRef,
+  revealRef,
   children,
   ...header
 }: ScreenProps): ReactElement {
@@ -37,6 +40,10 @@ export function Screen({
   const isStacked = state?.type === "stack";
   const { bottom, left, right } = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  useAnnouncement(isOffline && strings.common.offline);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomBars = (footer ? footerHeight : 0) + (isStacked ? 0 : TAB_BAR_HEIGHT);
+  const screen = useFrontScreen(header.title, bottomBars);
 
   const leading =
     isStacked && state.routes[0]?.key !== key ? (
@@ -45,7 +52,10 @@ export function Screen({
       <NationLogo />
     );
   const buttons = footer && (
-    <View style={styles.footer}>
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
       <View style={[shared.column, styles.footerContent]}>{footer}</View>
     </View>
   );
@@ -55,20 +65,24 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room left for that is given back.
+      keyboardVerticalOffset={-insets.paddingBottom}
       style={[styles.screen, layout === "bleed" && styles.white]}
     >
-      <HeaderBand {...header} leading={leading} />
-      <View role="main" style={[shared.fill, insets]}>
-        {isOffline && <OfflineBanner />}
-        {layout === "list" ? (
-          <View style={shared.fill}>{children}</View>
-        ) : (
-          <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
-            <View style={[shared.column, layout === "page" && shared.page]}>{children}</View>
-            {footerScrolls && buttons}
-          </ScrollView>
-        )}
-        {!footerScrolls && buttons}
+      <View ref={screen} style={shared.fill}>
+        <HeaderBand {...header} leading={leading} />
+        <View role="main" style={[shared.fill, insets]}>
+          {isOffline && <OfflineBanner />}
+          {layout === "list" ? (
+            <View style={shared.fill}>{children}</View>
+          ) : (
+            <ScrollPage ref={revealRef}>
+              <View style={[shared.column, layout === "page" && shared.page]}>{children}</View>
+              {footerScrolls && buttons}
+            </ScrollPage>
+          )}
+          {!footerScrolls && buttons}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );

@@ -37,7 +37,13 @@ function ZoneChoices({ value, onChange }: BoundField<string>): ReactElement {
     <>
       <TextField label={words.searchZones} value={typed} onChange={setTyped} autoCorrect={false} />
       {choices.length > 0 ? (
-        <OneOfField label={words.timeZone} choices={choices} value={value} onChange={onChange} />
+        <OneOfField
+          choosingCloses
+          label={words.timeZone}
+          choices={choices}
+          value={value}
+          onChange={onChange}
+        />
       ) : (
         <AppText tone="secondary">{words.noZones}</AppText>
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { arrowKeyProps } from "../device/keys";
 import { shared } from "../styles/shared";
 import { AppText } from "./AppText";
 import type { SwitcherProps } from "./ChipRow";
@@ -14,7 +15,12 @@ export function TopTabBar<Value>({
 }: SwitcherProps<Value>): ReactElement {
   return (
     <View style={styles.band}>
-      <View role="tablist" aria-label={label} style={[shared.column, styles.row]}>
+      <View
+        role="tablist"
+        {...arrowKeyProps("moves")}
+        aria-label={label}
+        style={[shared.column, styles.row]}
+      >
         {choices.map((choice) => {
           const isChosen = choice.value === value;
           return (

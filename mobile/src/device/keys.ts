@@ -1,2 +1,9 @@
-/** Props that let the space bar work a checkbox, switch, radio or tab. Phones do that themselves. */
+// Props for a keyboard in the browser. Phones see to all of this themselves.
+
 export const spaceBarProps = (_press: () => void): object => ({});
+
+export const arrowKeyProps = (_effect: "moves" | "chooses"): object => ({});
+
+export const describedByProps = (_id: string): object => ({});
+
+export const NEVER_FOCUSED: object = { focusable: false };

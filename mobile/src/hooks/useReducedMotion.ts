@@ -1,12 +1,9 @@
-import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
 
-export function useReducedMotion(): boolean {
-  const [isReduced, setReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isOn) => isOn && setReduced(true));
-    const listener = AccessibilityInfo.addEventListener("reduceMotionChanged", setReduced);
-    return () => listener?.remove();
-  }, []);
-  return isReduced;
-}
+/** Asked once, at start-up: a sheet must know before it is first drawn. */
+export const useReducedMotion = create<boolean>(() => false);
+
+const remember = (isOn: boolean): void => useReducedMotion.setState(isOn);
+void AccessibilityInfo.isReduceMotionEnabled().then(remember);
+AccessibilityInfo.addEventListener("reduceMotionChanged", remember);

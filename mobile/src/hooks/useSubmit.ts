@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { type FieldValues, get, type Path, type UseFormReturn } from "react-hook-form";
 import { CallFailure } from "../api/failure";
 import { strings } from "../i18n/en";
+import { showFirstError } from "../store/firstError";
 import { uploadsUnderWay } from "../store/uploads";
 import { showToast, toastFailure } from "../utils/toast";
 
@@ -21,10 +22,9 @@ export function useSubmit<Values extends FieldValues, Checked = Values>(
   function showFailure(error: unknown): void {
     const fields = Object.entries(error instanceof CallFailure ? error.fields : {});
     const shown = fields.filter(([name]) => get(form.getValues(), name) !== undefined);
-    for (const [name, message] of shown)
-      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    for (const [name, message] of shown) form.setError(name as Path<Values>, { message });
     if (shown.length === 0 || shown.length < fields.length) toastFailure(error);
-    else askForAnotherLook();
+    if (shown.length > 0) void showFirstError();
   }
 
   async function attempt(values: Checked): Promise<void> {
@@ -41,10 +41,7 @@ export function useSubmit<Values extends FieldValues, Checked = Values>(
     if (uploadsUnderWay.size > 0) return showToast(strings.media.stillSending);
     isSending.current = true;
     await form
-      .handleSubmit(attempt, askForAnotherLook)()
+      .handleSubmit(attempt, () => void showFirstError())()
       .finally(() => (isSending.current = false));
   };
 }
-
-// The field at fault may be scrolled out of sight.
-const askForAnotherLook = (): void => showToast(strings.common.checkFields);

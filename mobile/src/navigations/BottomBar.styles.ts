@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 import { faces } from "../device/typefaces";
-import { colours, radii, space } from "../styles/tokens";
+import { colours, radii, space, TAB_BAR_HEIGHT } from "../styles/tokens";
 
 export const styles = StyleSheet.create({
   bar: { backgroundColor: colours.surface, boxShadow: "0 -1px 4px rgba(0, 0, 0, 0.06)" },
-  row: { flexDirection: "row", paddingHorizontal: space.xs },
+  row: { flexDirection: "row", minHeight: TAB_BAR_HEIGHT, paddingHorizontal: space.xs },
   tab: { flexGrow: 1, minWidth: 56, alignItems: "center", gap: 2, paddingVertical: space.sm },
   chosenLabel: faces.bold,
   count: {

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "../components/AppText";
 import { Icon, type IconName } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
+import { arrowKeyProps } from "../device/keys";
 import { useUnreadCount } from "../hooks/useUnreadCount";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
@@ -27,7 +28,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
       aria-label={strings.common.mainTabs}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={[shared.column, styles.row]}>
+      <View role="tablist" {...arrowKeyProps("moves")} style={[shared.column, styles.row]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const title = strings.common.tabs[name];

@@ -21,16 +21,19 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colours.background },
 };
 
+const pageTitle = (screen: string | undefined, nation: string): string =>
+  screen && screen !== nation ? `${screen} · ${nation}` : nation;
+
 export function RootNavigator(): ReactElement {
   const [linking] = useState(createLinking);
-  const title = useCommunity()?.name ?? strings.common.appName;
+  const nation = useCommunity()?.name ?? strings.common.appName;
   const animation = useReducedMotion() ? "none" : "default";
   return (
     <NavigationContainer
       ref={navigator}
       theme={THEME}
       linking={linking}
-      documentTitle={{ formatter: () => title }}
+      documentTitle={{ formatter: (options) => pageTitle(options?.title, nation) }}
       onStateChange={dropAbandonedAction}
     >
       <Stack.Navigator

@@ -33,6 +33,7 @@ export const tintOf = (tone: Tone): string => `${colours[tone]}14`;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 32 } as const;
 export const radii = { control: 8, card: 12, carousel: 16, sheet: 20, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
+export const TAB_BAR_HEIGHT = 62;
 export const COLUMN_WIDTH = 680;
 
 /** True when text is large enough that things side by side should stack. */

@@ -1,12 +1,16 @@
 import { SECOND } from "@tribal-news/contract";
-import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
+import { create } from "zustand";
 import { messageOf } from "../api/failure";
+import { announce } from "../device/announce";
 
 export interface ToastOptions {
   tone?: "plain" | "problem";
   action?: { label: string; onPress: () => void };
 }
+
+/** The height of the buttons and tabs that end the screen in front. */
+export const useToastClearance = create<number>(() => 0);
 
 let latest: { show: () => void; at: number } | undefined;
 
@@ -16,7 +20,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     Toast.show({ type: "notice", text1: message, props: options, visibilityTime });
   show();
   latest = { show, at: Date.now() };
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 /** A sheet has its own toasts. As it closes, one that was only just raised moves to the screen beneath. */

@@ -1,7 +1,7 @@
 import type { Answer, FormField, MyForm, Submission } from "@tribal-news/contract";
 import { lazy, memo, type ReactElement, Suspense, useCallback, useEffect, useRef } from "react";
 import { type Control, useController } from "react-hook-form";
-import { type ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
@@ -50,9 +50,6 @@ export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement
   const { control, getValues, getFieldState, trigger } = editor;
   const hasUnsent = useDrafts(({ unsent }) => form.id in unsent);
   const refusal = useDrafts(({ refusals }) => refusals[form.id]);
-  const scroll = useRef<ScrollView>(null);
-  const page = useRef<View>(null);
-  const places = useRef(new Map<string, View | null>());
   const shown = useRef(form);
   useEffect(() => {
     shown.current = form;
@@ -66,15 +63,7 @@ export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement
     [getValues, getFieldState, trigger],
   );
 
-  function scrollToFirst(names: string[]): void {
-    const first = form.fields.map((_, at) => nameAt(at)).find((name) => names.includes(name));
-    if (!first || !page.current) return;
-    places.current.get(first)?.measureLayout(page.current, (_x, y) => {
-      scroll.current?.scrollTo({ y, animated: false });
-    });
-  }
-
-  const flow = useSubmission(form, editor, { onSubmitted, onInvalid: scrollToFirst });
+  const flow = useSubmission(form, editor, onSubmitted);
   const hasDraft = hasUnsent || form.draft !== null;
   const footer = (
     <>
@@ -92,23 +81,18 @@ export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement
   );
 
   return (
-    <Screen title={strings.forms.oneForm} footer={footer} scrollRef={scroll}>
-      <View ref={page} collapsable={false} style={styles.page}>
+    <Screen title={strings.forms.oneForm} footer={footer}>
+      <View style={styles.page}>
         <FormSurround form={form}>
           {form.submission && <Notice text={hasDraft ? words.notResubmitted : words.mayResubmit} />}
           {refusal?.code === "invalid" && <Notice tone="caution" text={refusal.message} />}
           {form.fields.map((field, position) => (
-            <View
+            <BoundQuestion
               key={field.key}
-              collapsable={false}
-              ref={(view) => void places.current.set(nameAt(position), view)}
-            >
-              <BoundQuestion
-                {...{ control, field, onEdited }}
-                name={nameAt(position)}
-                disabled={flow.stage !== "editing"}
-              />
-            </View>
+              {...{ control, field, onEdited }}
+              name={nameAt(position)}
+              disabled={flow.stage !== "editing"}
+            />
           ))}
           {form.requiresSignature && <AppText tone="secondary">{words.willSign}</AppText>}
         </FormSurround>

@@ -1,5 +1,6 @@
 import { type Answer, type FormField, holdsText } from "@tribal-news/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import type { BoundField } from "../../components/Bound";
 import { Button } from "../../components/Button";
 import { ManyOfField, OneOfField, YesNoField } from "../../components/ChoiceFields";
@@ -55,7 +56,7 @@ export function Question({ field, value, ...input }: QuestionProps): ReactElemen
     }
     case "choice":
       return (
-        <>
+        <View>
           <OneOfField {...common} choices={choicesFor(field, text ? [text] : [])} value={text} />
           {text !== "" && !field.required && (
             <Button
@@ -66,7 +67,7 @@ export function Question({ field, value, ...input }: QuestionProps): ReactElemen
               onPress={() => input.onChange(null)}
             />
           )}
-        </>
+        </View>
       );
   }
 }

@@ -5,11 +5,11 @@ import type { UseFormReturn } from "react-hook-form";
 import { CallFailure, hasStatus, offlineFailure } from "../../api/failure";
 import { FORMS_KEY, postSubmission } from "../../api/forms";
 import { refreshQueries } from "../../api/serverCache";
-import { strings } from "../../i18n/en";
 import { useConnection } from "../../store/connection";
 import { unsentDraft } from "../../store/drafts";
 import { editDraft, sendDraft } from "../../store/draftSync";
-import { showToast, toastFailure } from "../../utils/toast";
+import { showFirstError } from "../../store/firstError";
+import { toastFailure } from "../../utils/toast";
 import { type AnswerValues, nameAt, toAnswers } from "./answerValues";
 
 interface Attempt {
@@ -25,26 +25,15 @@ interface SubmissionFlow {
   stopSigning: () => void;
 }
 
-interface Outcomes {
-  onSubmitted: (submission: Submission) => void;
-  /** Given the names of the values that need another look. */
-  onInvalid: (names: string[]) => void;
-}
-
 /** Validates, asks for a signature if the form needs one, and sends. */
 export function useSubmission(
   form: MyForm,
   editor: UseFormReturn<AnswerValues>,
-  { onSubmitted, onInvalid }: Outcomes,
+  onSubmitted: (submission: Submission) => void,
 ): SubmissionFlow {
   const [stage, setStage] = useState<SubmissionFlow["stage"]>("editing");
   // Kept until the answers change, so that trying again after a lost reply makes no second version.
   const attempt = useRef<Attempt | null>(null);
-
-  function flag(names: string[]): void {
-    showToast(strings.common.checkFields);
-    onInvalid(names);
-  }
 
   function showFailure(error: unknown): void {
     setStage("editing");
@@ -54,12 +43,11 @@ export function useSubmission(
       void refreshQueries(FORMS_KEY);
     }
     const messages = new Map(Object.entries(error instanceof CallFailure ? error.fields : {}));
-    const names = form.fields.flatMap(({ key }, position) => {
+    form.fields.forEach(({ key }, position) => {
       const message = messages.get(key);
       if (message) editor.setError(nameAt(position), { message });
-      return message ? nameAt(position) : [];
     });
-    if (names.length > 0) flag(names);
+    if (form.fields.some(({ key }) => messages.has(key))) void showFirstError();
     else toastFailure(error);
   }
 
@@ -87,7 +75,7 @@ export function useSubmission(
     async submit() {
       if (useConnection.getState().isOffline) return toastFailure(offlineFailure());
       await editor
-        .handleSubmit(begin, (errors) => flag(Object.keys(errors)))()
+        .handleSubmit(begin, () => void showFirstError())()
         .catch(showFailure);
     },
     sign(signatureKey) {

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { credentialsSchema } from "@tribal-news/contract";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
+import { type TextInput, View } from "react-native";
 import { sendCredentials } from "../../api/accounts";
 import { hasStatus, messageOf } from "../../api/failure";
 import { AlertStrip } from "../../components/AlertStrip";
@@ -20,6 +20,7 @@ import { enterApp } from "../../navigations/enterApp";
 import type { ScreenProps } from "../../navigations/routes";
 import { leaveSignIn } from "../../navigations/signInFlow";
 import { continueAsGuest } from "../../store/account";
+import { showFirstError } from "../../store/firstError";
 import { clearSignInDraft, useSignInDraft } from "../../store/signInDraft";
 import { shared } from "../../styles/shared";
 
@@ -38,8 +39,12 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     } catch (error) {
       if (!hasStatus(error, 401, 429)) throw error;
       form.setError("password", { message: messageOf(error) });
+      void showFirstError();
     }
   });
+  const password = useRef<TextInput>(null);
+  const finishEmail = (): unknown =>
+    form.getValues("password") ? submit() : password.current?.focus();
   // The next person to hold this phone starts afresh.
   useEffect(() => clearSignInDraft, []);
 
@@ -64,10 +69,10 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
           <AppText tone="secondary">{words.lead}</AppText>
         </View>
         <Bound control={form.control} name="email">
-          {(field) => <EmailField {...field} />}
+          {(field) => <EmailField {...field} onSubmitEditing={finishEmail} />}
         </Bound>
         <Bound control={form.control} name="password">
-          {(field) => <PasswordField {...field} onSubmitEditing={submit} />}
+          {(field) => <PasswordField {...field} ref={password} onSubmitEditing={submit} />}
         </Bound>
         {offersStaySignedIn && (
           <YesNoField

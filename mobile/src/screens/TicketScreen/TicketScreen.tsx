@@ -1,7 +1,8 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQueries, useQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useRef } from "react";
-import { type ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { hasStatus } from "../../api/failure";
+import { fileQuery } from "../../api/media";
 import { closeTicket, threadQuery } from "../../api/tickets";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -9,6 +10,7 @@ import { NotLoaded } from "../../components/NotLoaded";
 import { Notice } from "../../components/Notice";
 import { Pill } from "../../components/Pill";
 import { Screen } from "../../components/Screen";
+import type { Reveal } from "../../components/ScrollPage";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { useOutbox } from "../../store/outbox";
@@ -29,18 +31,32 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">): ReactElement {
     .filter((errand) => errand.ticketId === id);
   const closing = useMutation({ mutationFn: closeTicket, onError: toastFailure });
 
-  const scroller = useRef<ScrollView>(null);
-  const messageCount = (thread?.messages.length ?? 0) + unsent.length;
+  const reveal = useRef<Reveal>(null);
+  const newest = useRef<View>(null);
+  const messages = [
+    ...(thread?.messages ?? []).map((message) => (
+      <SentMessage key={message.id} message={message} />
+    )),
+    ...unsent.map((errand) => <UnsentMessage key={errand.id} errand={errand} />),
+  ];
+  // A screenshot pushes the later messages down as it arrives.
+  const attachmentsShown = useQueries({
+    queries: (thread?.messages ?? []).flatMap(({ attachmentKey }) =>
+      attachmentKey ? [fileQuery(attachmentKey)] : [],
+    ),
+  }).filter((file) => file.data).length;
   useEffect(() => {
     // A frame later, when the newest message has been laid out.
-    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
+    const frame = requestAnimationFrame(() => {
+      if (newest.current) reveal.current?.(newest.current, "start");
+    });
     return () => cancelAnimationFrame(frame);
-  }, [messageCount]);
+  }, [messages.length, attachmentsShown]);
 
   return (
     <Screen
       title={words.one}
-      scrollRef={scroller}
+      revealRef={reveal}
       footer={thread && <Composer key={id} ticketId={id} />}
     >
       {thread ? (
@@ -53,11 +69,14 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">): ReactElement {
       ) : (
         <NotLoaded query={query} />
       )}
-      {thread?.messages.map((message) => (
-        <SentMessage key={message.id} message={message} />
-      ))}
-      {unsent.map((errand) => (
-        <UnsentMessage key={errand.id} errand={errand} />
+      {messages.map((message, position) => (
+        <View
+          key={message.key}
+          collapsable={false}
+          ref={position === messages.length - 1 ? newest : null}
+        >
+          {message}
+        </View>
       ))}
       {thread?.status === "closed" && <Notice tone="secondary" text={words.closedNote} />}
       {thread && thread.status !== "closed" && (
