@@ -56,6 +56,8 @@ test("the Staff group comes and goes with the role, from the very next request",
   expect(await postStatus()).toBe(200);
   expect((await change(person, { role: "staff" })).groupIds).toEqual([band, staff]);
   expect((await person.send("GET", "/admin/users")).status).toBe(403);
+  expect((await change(person, { groupIds: [residents] })).groupIds).toEqual([residents, staff]);
+  expect(await postStatus()).toBe(200);
   expect((await change(person, { role: "support", groupIds: [band, staff] })).groupIds).toEqual([
     band,
   ]);
