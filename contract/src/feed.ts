@@ -28,4 +28,8 @@ export const MAX_IDS_TO_CHECK = 500;
 export const postIdsSchema = z.object({ ids: z.array(idSchema) });
 export type PostIds = z.infer<typeof postIdsSchema>;
 
+/** Those of the asked posts that the reader may see, and the `editedAt` of each that has one. */
+export const visiblePostsSchema = postIdsSchema.extend({ edits: z.record(idSchema, z.string()) });
+export type VisiblePosts = z.infer<typeof visiblePostsSchema>;
+
 export const postIdsInputSchema = z.object({ ids: z.array(idSchema).max(MAX_IDS_TO_CHECK) });

@@ -3,7 +3,7 @@ import { type Account, postVisibleTo } from "../audience";
 import { after, PAGE_LIMIT, type Position, readCursor, toPage } from "../db/paging";
 import type { Db, Tx } from "../db/schema";
 import { conflict, notFound } from "../http/refusal";
-import { loadVisiblePosts, visiblePostIds } from "../posts/queries";
+import { checkPosts, loadVisiblePosts } from "../posts/queries";
 
 /** Newest first. A like of a post that the account cannot see just now is kept but not listed. */
 function readLikes(
@@ -46,8 +46,8 @@ export async function likedPostIds(db: Db, account: Account): Promise<string[]> 
 }
 
 async function checkVisible(db: Db, account: Account, postId: string): Promise<void> {
-  const visible = await visiblePostIds(db, account, [postId]);
-  if (visible.length === 0) throw notFound();
+  const visible = await checkPosts(db, account, [postId]);
+  if (visible.ids.length === 0) throw notFound();
 }
 
 export async function likePost(tx: Tx, account: Account, postId: string): Promise<void> {

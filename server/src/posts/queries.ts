@@ -1,4 +1,4 @@
-import type { Post } from "@tribal-news/contract";
+import { type Post, toIso, type VisiblePosts } from "@tribal-news/contract";
 import { groupIdsOf, postVisibleTo, type Reader } from "../audience";
 import type { Db } from "../db/schema";
 import type { PostRow } from "../db/tables/posts";
@@ -70,16 +70,17 @@ export async function findVisiblePost(db: Db, reader: Reader, id: string): Promi
   return post ?? null;
 }
 
-export async function visiblePostIds(db: Db, reader: Reader, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
+export async function checkPosts(db: Db, reader: Reader, ids: string[]): Promise<VisiblePosts> {
+  if (ids.length === 0) return { ids, edits: {} };
   const rows = await db
     .selectFrom("posts")
-    .select("id")
+    .select(["id", "editedAt"])
     .where("id", "in", ids)
     .where(postVisibleTo(reader))
     .execute();
   const visible = new Set(rows.map((row) => row.id));
-  return ids.filter((id) => visible.has(id));
+  const edits = rows.flatMap(({ id, editedAt }) => (editedAt ? [[id, toIso(editedAt)]] : []));
+  return { ids: ids.filter((id) => visible.has(id)), edits: Object.fromEntries(edits) };
 }
 
 export async function loadStoredPost(db: Db, id: string): Promise<StoredPost> {

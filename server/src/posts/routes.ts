@@ -4,12 +4,12 @@ import {
   pageOf,
   postChangesSchema,
   postIdsInputSchema,
-  postIdsSchema,
   postInputSchema,
   postSchema,
   reachInputSchema,
   reachSchema,
   SECOND,
+  visiblePostsSchema,
 } from "@tribal-news/contract";
 import { accountOf } from "../http/access";
 import { notFound } from "../http/refusal";
@@ -17,7 +17,7 @@ import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
 import { listConsolePosts, measureReach } from "./console";
 import { changePost, createPost } from "./editing";
-import { findVisiblePost, loadPost, visiblePostIds } from "./queries";
+import { checkPosts, findVisiblePost, loadPost } from "./queries";
 import { runSchedule } from "./schedule";
 
 export const postRoutes: Routes = async (app) => {
@@ -40,9 +40,9 @@ export const postRoutes: Routes = async (app) => {
     "/posts/visible",
     {
       config: { access: "reader" },
-      schema: { body: postIdsInputSchema, response: { 200: postIdsSchema } },
+      schema: { body: postIdsInputSchema, response: { 200: visiblePostsSchema } },
     },
-    async (request) => ({ ids: await visiblePostIds(store.db, request.reader, request.body.ids) }),
+    (request) => checkPosts(store.db, request.reader, request.body.ids),
   );
 
   app.get(
