@@ -23,6 +23,16 @@ module.exports = {
     items.set(key, value);
   },
   removeItem: async (key) => void items.delete(key),
+  /** All or nothing, as on Android. */
+  async multiSet(pairs) {
+    const before = new Map(items);
+    for (const [key, value] of pairs) items.set(key, value);
+    if (bytesUsed() <= TOTAL_BYTES) return;
+    for (const [key] of pairs)
+      before.has(key) ? items.set(key, before.get(key)) : items.delete(key);
+    throw new Error("database or disk is full");
+  },
+  multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
   getAllKeys: async () => [...items.keys()],
   multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await getItem(key)])),
   clear: async () => items.clear(),

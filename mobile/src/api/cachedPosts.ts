@@ -1,67 +1,68 @@
-import type { InfiniteData, Query } from "@tanstack/react-query";
-import type { FeedPage, Page, Post } from "@tribal-news/contract";
-import { alertsQuery, FEED_KEY } from "./feed";
+import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
+import type { Page, Post } from "@tribal-news/contract";
+import { alertsQuery, FEED_KEY, SEARCH_KEY } from "./feed";
+import type { Dated } from "./keptList";
 import { favouritesQuery } from "./likes";
 import { POST_KEY } from "./posts";
 import { serverCache } from "./serverCache";
 
-type PostPage = Page<Post> & Partial<FeedPage>;
-type Held = Post | Post[] | InfiniteData<PostPage>;
+type Named = { id: string };
 
-const ROOTS: unknown[] = [
-  FEED_KEY[0],
-  POST_KEY[0],
-  alertsQuery.queryKey[0],
-  favouritesQuery.queryKey[0],
-];
+export type PostPage<Item = Post> = Dated<
+  Page<Item> & { alerts?: Item[]; pinned?: Item | null; featured?: Item[] }
+>;
+/** The shapes in which replies hold posts. */
+export type Held<Item = Post> = Item | Item[] | InfiniteData<PostPage<Item>>;
 
-function queriesWithPosts(): Query[] {
-  return serverCache
+const HOLDERS = [FEED_KEY, SEARCH_KEY, POST_KEY, alertsQuery.queryKey, favouritesQuery.queryKey];
+
+export const holdsPosts = (queryKey: QueryKey): boolean =>
+  HOLDERS.some((key: QueryKey) => key.every((part, index) => part === queryKey[index]));
+
+export const queriesWithPosts = (): Query[] =>
+  serverCache
     .getQueryCache()
-    .findAll({ predicate: ({ queryKey, state }) => ROOTS.includes(queryKey[0]) && !!state.data })
-    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
+    .findAll({ predicate: ({ queryKey, state }) => holdsPosts(queryKey) && !!state.data });
+
+export const postsOnPage = <Item>({ alerts, pinned, featured, items }: PostPage<Item>): Item[] =>
+  (alerts ?? []).concat(pinned ?? [], featured ?? [], items);
+
+export function postsIn<Item extends Named>(held: Held<Item>): Item[] {
+  if (Array.isArray(held)) return held;
+  return "pages" in held ? held.pages.flatMap(postsOnPage) : [held];
 }
 
-function postsIn(held: Held): Post[] {
-  if (!("pages" in held)) return [held].flat();
-  return held.pages.flatMap(({ alerts = [], pinned, featured = [], items }) =>
-    alerts.concat(pinned ?? [], featured, items),
-  );
+/** The same reply with each post changed, or left out where `change` gives nothing. */
+export function mapPosts<From extends Named, To>(
+  held: Held<From>,
+  change: (post: From) => To | undefined,
+): Held<To> | undefined {
+  const changeAll = (posts: From[]): To[] => posts.flatMap((post) => change(post) ?? []);
+  if (Array.isArray(held)) return changeAll(held);
+  if (!("pages" in held)) return change(held);
+  const pages = held.pages.map(({ alerts, pinned, featured, items, ...page }) => ({
+    ...page,
+    ...(alerts && { alerts: changeAll(alerts) }),
+    ...(featured && { featured: changeAll(featured), pinned: (pinned && change(pinned)) ?? null }),
+    items: changeAll(items),
+  }));
+  return { ...held, pages };
 }
 
 /** The freshest copy of every post on the phone, by id, with when it was fetched. */
 export function cachedPosts(): Map<string, { post: Post; checkedAt: number }> {
-  return new Map(
-    queriesWithPosts().flatMap(({ state }) =>
-      postsIn(state.data as Held).map(
-        (post) => [post.id, { post, checkedAt: state.dataUpdatedAt }] as const,
-      ),
-    ),
-  );
-}
-
-/** Takes posts out of every cached view, without making any view look fresher than it is. */
-export function dropCachedPosts(ids: Set<string>): void {
-  const stays = (post: Post): boolean => !ids.has(post.id);
-  const prune = (page: PostPage): PostPage => ({
-    ...page,
-    items: page.items.filter(stays),
-    alerts: page.alerts?.filter(stays),
-    featured: page.featured?.filter(stays),
-    pinned: page.pinned && stays(page.pinned) ? page.pinned : null,
-  });
-  for (const query of queriesWithPosts()) {
-    const { queryKey, state } = query;
-    const held = state.data as Held;
-    if (postsIn(held).every(stays)) continue;
-    if (!Array.isArray(held) && !("pages" in held)) {
-      serverCache.getQueryCache().remove(query);
-      continue;
+  const freshest = new Map<string, { post: Post; checkedAt: number }>();
+  function offer(posts: Post[], checkedAt: number): void {
+    for (const post of posts) {
+      if (checkedAt >= (freshest.get(post.id)?.checkedAt ?? 0))
+        freshest.set(post.id, { post, checkedAt });
     }
-    const pruned = Array.isArray(held)
-      ? held.filter(stays)
-      : { ...held, pages: held.pages.map(prune) };
-    serverCache.setQueryData(queryKey, pruned, { updatedAt: state.dataUpdatedAt });
-    if (state.isInvalidated) query.invalidate();
   }
+  for (const { state } of queriesWithPosts()) {
+    const held = state.data as Held;
+    if (!("pages" in held)) offer(postsIn(held), state.dataUpdatedAt);
+    else
+      for (const page of held.pages) offer(postsOnPage(page), page.readAt ?? state.dataUpdatedAt);
+  }
+  return freshest;
 }

@@ -1,7 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 import type { Page, Post } from "@tribal-news/contract";
 import { http } from "./http";
-import { pagedQuery } from "./paged";
+import { keptListQuery } from "./keptList";
 import { refreshQueries, serverCache } from "./serverCache";
 
 export const likedIdsQuery = queryOptions({
@@ -9,7 +9,7 @@ export const likedIdsQuery = queryOptions({
   queryFn: async () => (await http.get<{ ids: string[] }>("/likes/ids")).ids,
 });
 
-export const favouritesQuery = pagedQuery<Page<Post>>(["favourites"], "/likes");
+export const favouritesQuery = keptListQuery<Page<Post>>(["favourites"], "/likes");
 
 export async function deliverLike({
   postId,

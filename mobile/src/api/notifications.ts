@@ -1,13 +1,25 @@
 import type { InfiniteData } from "@tanstack/react-query";
-import type { InboxItem, InboxPage } from "@tribal-news/contract";
+import { type InboxItem, type InboxPage, UNREAD_WINDOW } from "@tribal-news/contract";
 import { currentUser } from "../store/session";
 import { http } from "./http";
-import { itemsOf, pagedQuery } from "./paged";
+import { keptListQuery } from "./keptList";
+import { itemsOf } from "./paged";
 import { refreshQueries, serverCache } from "./serverCache";
 
 export const INBOX_KEY = ["inbox"] as const;
 
-export const inboxQuery = pagedQuery<InboxPage>(INBOX_KEY, "/notifications");
+/** Older items change too: they are read on another device, and their alerts move on. */
+function reachOfChange(held: InboxPage[], first: InboxPage): number {
+  const isOlder = ({ sentAt }: InboxItem): boolean => sentAt < (first.items.at(-1)?.sentAt ?? "");
+  const shown = first.items.concat(held.flatMap(({ items }) => items.filter(isOlder)));
+  if (shown.slice(0, UNREAD_WINDOW).filter(isUnread).length > first.unread) return held.length;
+  const isStanding = (item: InboxItem): boolean => isOlder(item) && !!item.alert?.inEffect;
+  const deepest = held.findLastIndex(({ items }) => items.some(isStanding));
+  // New items may have pushed it on to the next page.
+  return deepest < 0 ? 0 : deepest + 2;
+}
+
+export const inboxQuery = keptListQuery(INBOX_KEY, "/notifications", {}, reachOfChange);
 
 export const fetchInboxPage = (cursor: string | null): Promise<InboxPage> =>
   http.get("/notifications", { cursor });

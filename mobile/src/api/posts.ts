@@ -1,6 +1,6 @@
 import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import type { Post } from "@tribal-news/contract";
-import { alertsQuery, FEED_KEY } from "./feed";
+import { alertsQuery, FEED_KEY, SEARCH_KEY } from "./feed";
 import { http } from "./http";
 import { favouritesQuery } from "./likes";
 import { refreshQueries } from "./serverCache";
@@ -16,5 +16,11 @@ export function postQuery(id: string): UseQueryOptions<Post, Error, Post, string
 
 /** Call after a post or alert changes: every view of posts catches up. */
 export function refreshPosts(): Promise<void> {
-  return refreshQueries(alertsQuery.queryKey, FEED_KEY, POST_KEY, favouritesQuery.queryKey);
+  return refreshQueries(
+    alertsQuery.queryKey,
+    FEED_KEY,
+    SEARCH_KEY,
+    POST_KEY,
+    favouritesQuery.queryKey,
+  );
 }

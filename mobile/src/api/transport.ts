@@ -7,6 +7,9 @@ import { CallFailure, offlineFailure } from "./failure";
 
 const client = axios.create({ timeout: REQUEST_TIMEOUT, validateStatus: null });
 
+/** The server is up but has lost its database, so it has no news to give either. */
+const UNAVAILABLE = 503;
+
 // The alerts, and each view's first page. A tag comes from a page's content, so the server confirms it only
 // to a reader who would be sent that very page.
 const heldPages = new Map<string, AxiosResponse>();
@@ -33,7 +36,7 @@ export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Repl
   const isSuccess = reply !== null && reply.status < 300 && typeof reply.data === "object";
   const problem = isSuccess ? undefined : problemSchema.safeParse(reply?.data).data;
   // Anything but the API's own JSON came from a Wi-Fi sign-in page or a proxy.
-  setOffline(!isSuccess && !problem);
+  setOffline(!isSuccess && (!problem || reply?.status === UNAVAILABLE));
   if (isSuccess) return reply.data as Reply;
   throw reply && problem ? new CallFailure(reply.status, problem) : offlineFailure();
 }

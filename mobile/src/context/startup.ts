@@ -5,9 +5,15 @@ import { startCrashReports, tagCrashReports } from "../device/crashReports";
 import { loadTypefaces } from "../device/typefaces";
 import { strings } from "../i18n/en";
 import { returnToSignIn } from "../navigations/signInFlow";
-import { expireSession, onOwnerChange, type OwnerListener, restoreAccount } from "../store/account";
+import {
+  expireSession,
+  onOwnerChange,
+  type OwnerListener,
+  restoreAccount,
+  watchSignOuts,
+} from "../store/account";
 import { startCourier } from "../store/courier";
-import { openFiles, watchDownloads } from "../store/keptFiles";
+import { openFiles } from "../store/keptFiles";
 import { loadDrafts } from "../store/drafts";
 import { startDraftSync } from "../store/draftSync";
 import { loadOutbox } from "../store/outbox";
@@ -37,8 +43,15 @@ const SERVICES: (() => () => void)[] = [
   startCourier,
   startDraftSync,
   watchPosts,
-  watchDownloads,
+  watchSignOuts,
 ];
+
+function offerUpdate(restart: () => void): void {
+  // This version's files go as soon as any tab takes the new one.
+  import("../navigations/lateScreens").catch(() => {});
+  const action = { label: strings.common.update, onPress: restart };
+  showToast(strings.common.updateReady, { action });
+}
 
 /** Readies the app from what is on the phone alone. Resolves to how to shut it down. */
 export async function startApp(): Promise<() => void> {
@@ -51,10 +64,6 @@ export async function startApp(): Promise<() => void> {
   void loadIcons();
   await Promise.allSettled([loadTypefaces(), restoreAccount()]);
   stops.push(...SERVICES.map((start) => start()));
-  watchForUpdates((restart) =>
-    showToast(strings.common.updateReady, {
-      action: { label: strings.common.update, onPress: restart },
-    }),
-  );
+  watchForUpdates(offerUpdate);
   return () => stops.forEach((stop) => stop());
 }

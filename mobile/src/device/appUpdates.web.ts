@@ -1,25 +1,48 @@
 import { HOUR } from "@tribal-news/contract";
 
-async function register(onReady: (restart: () => void) => void): Promise<void> {
+type OnReady = (restart: () => void) => void;
+
+const reload = (): void => window.location.reload();
+
+async function register(onReady: OnReady): Promise<void> {
   const { serviceWorker } = navigator;
   const registration = await serviceWorker.register("/app/sw.js");
-  // A new version waits: taking over at once would pull the late-loaded screens from under this page.
-  const offer = (): void => {
-    if (!registration.waiting || !serviceWorker.controller) return;
-    onReady(() => {
-      serviceWorker.addEventListener("controllerchange", () => window.location.reload());
-      registration.waiting?.postMessage({ type: "SKIP_WAITING" });
-    });
-  };
-  const follow = (): void => registration.installing?.addEventListener("statechange", offer);
-  registration.addEventListener("updatefound", follow);
+  let running = serviceWorker.controller;
+  let isOutdated = false;
+
+  function restart(): void {
+    // With none waiting, another tab has already let the new version in.
+    if (!registration.waiting) return reload();
+    serviceWorker.addEventListener("controllerchange", reload);
+    registration.waiting.postMessage({ type: "SKIP_WAITING" });
+  }
+
+  // Nothing has been typed yet, so a version that was already waiting takes over now.
+  if (running && registration.waiting) return restart();
+
+  function offer(): void {
+    isOutdated ||= !!running && !!registration.waiting;
+    if (isOutdated) onReady(restart);
+  }
+  function follow(): void {
+    const worker = registration.installing;
+    worker?.addEventListener("statechange", () => worker.state === "installed" && offer());
+  }
+  function check(): void {
+    if (isOutdated) offer();
+    else registration.update().catch(() => {});
+  }
+
   follow();
-  offer();
-  setInterval(() => registration.update().catch(() => {}), HOUR);
+  registration.addEventListener("updatefound", follow);
+  serviceWorker.addEventListener("controllerchange", () => (running = serviceWorker.controller));
+  // An app on the home screen is resumed for weeks, and never reloaded.
+  document.addEventListener("visibilitychange", () => document.hidden || check());
+  setInterval(check, HOUR);
 }
 
 /** Installs the service worker that starts the app offline, and reports each new version. */
-export function watchForUpdates(onReady: (restart: () => void) => void): void {
+export function watchForUpdates(onReady: OnReady): void {
   // Browsers offer no service worker over plain HTTP or in some private windows.
   register(onReady).catch(() => {});
 }

@@ -7,9 +7,10 @@ const REFUSED = /response has status:? (\d{3})/;
 
 const rootOf = (kind: FileKind): Directory =>
   new Directory(kind === "photos" ? Paths.cache : Paths.document, kind);
-// A file keeps its own name, inside a folder of its own, because sharing shows that name.
+// A file keeps its own name, inside a folder of its own, because sharing shows that name. Expo's
+// own joining leaves `[`, `]` and `|` unescaped, which Android refuses.
 const fileAt = ({ kind, owner, key, name }: Place): File =>
-  new File(rootOf(kind), owner, key, name);
+  new File(new Directory(rootOf(kind), owner, key).uri + encodeURIComponent(name));
 const arrivingFor = (owner: string): Directory => new Directory(Paths.cache, "arriving", owner);
 const entriesOf = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
 
@@ -71,9 +72,9 @@ export const files: FileStore = {
     for (const key of keys) erase(new Directory(rootOf(kind), owner, key));
   },
 
-  async removeAllBut(owner) {
-    const roots = [rootOf("photos"), rootOf("documents"), arrivingFor(owner).parentDirectory];
-    for (const entry of roots.flatMap(entriesOf)) if (entry.name !== owner) entry.delete();
+  async removeAllBut(...owners) {
+    const roots = [rootOf("photos"), rootOf("documents"), arrivingFor("anyone").parentDirectory];
+    for (const entry of roots.flatMap(entriesOf)) if (!owners.includes(entry.name)) entry.delete();
   },
 
   discard(uri) {

@@ -37,7 +37,7 @@ export interface FileStore {
   /** The media keys that an owner has files of, oldest first. */
   keys(kind: FileKind, owner: string): Promise<string[]>;
   remove(kind: FileKind, owner: string, keys: string[]): Promise<void>;
-  removeAllBut(owner: string): Promise<void>;
+  removeAllBut(...owners: string[]): Promise<void>;
   /** Lets go of the copy that a picker made. */
   discard(uri: string): void;
 }

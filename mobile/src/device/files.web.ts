@@ -81,9 +81,9 @@ export const files: FileStore = {
       if (keys.includes(keyIn(entry))) await cache.delete(entry);
   },
 
-  async removeAllBut(owner) {
+  async removeAllBut(...owners) {
     const isOthers = (name: string): boolean =>
-      name.startsWith(ROOT) && !name.startsWith(`${ROOT}${owner}:`);
+      name.startsWith(ROOT) && !owners.some((owner) => name.startsWith(`${ROOT}${owner}:`));
     revoke(isOthers);
     for (const name of await caches.keys()) if (isOthers(name)) await caches.delete(name);
   },

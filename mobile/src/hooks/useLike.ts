@@ -25,7 +25,11 @@ export function useLike(postId: string): {
       .flatMap((errand) => (errand.kind === "like" && errand.postId === postId ? errand.liked : []))
       .pop(),
   );
-  const isWaiting = useConnection(({ isOffline }) => isOffline && meant !== undefined);
+  const isHeldUp = useOutbox(
+    ({ errands }) =>
+      meant !== undefined && errands.some(({ failures, refusal }) => failures && !refusal),
+  );
+  const isWaiting = useConnection(({ isOffline }) => isOffline && meant !== undefined) || isHeldUp;
   const isLiked = meant ?? confirmed ?? false;
   const toggle = (): void =>
     withAccount(() => {

@@ -3,8 +3,10 @@ import type { Session, User } from "@tribal-news/contract";
 import { communityQuery } from "../api/community";
 import { serverCache } from "../api/serverCache";
 import { exchange } from "../api/transport";
+import { files } from "../device/files";
+import { announceSignOut, claimOwner, onSignOutElsewhere } from "../device/otherTabs";
 import { clearVault, readVault, writeVault } from "../device/vault";
-import { closeCache, openCache } from "./cacheOnPhone";
+import { closeCache, openCache, removeCachesBut } from "./cacheOnPhone";
 import { clearShelves } from "./savedWork";
 import { currentOwner, GUEST, useSession } from "./session";
 
@@ -24,9 +26,12 @@ export function onOwnerChange(listener: OwnerListener): () => void {
 
 async function openOwner(previous: string | null): Promise<void> {
   const owner = currentOwner();
-  // A cache that cannot be read must not stop the app.
-  await openCache(owner).catch(() => {});
+  // Only what open tabs are using stays, and nothing of the account that has just left.
+  const inUse = (await claimOwner(owner)).filter((each) => each === owner || each !== previous);
+  // A store that cannot be read must not stop the app.
+  await Promise.allSettled([removeCachesBut(inUse), openCache(owner)]);
   await Promise.allSettled([...listeners].map(async (listener) => listener(owner, previous)));
+  await files.removeAllBut(...inUse).catch(() => {});
 }
 
 async function switchTo(session: Session | null): Promise<void> {
@@ -81,6 +86,11 @@ export async function expireSession(): Promise<void> {
   await switchTo(null);
 }
 
+async function leave(owner: string): Promise<void> {
+  await expireSession();
+  await clearShelves(owner);
+}
+
 /** Clears all that the account left on the phone. It does not wait for a signal. */
 export async function signOut(): Promise<void> {
   const owner = currentOwner();
@@ -90,6 +100,11 @@ export async function signOut(): Promise<void> {
     const data = { refreshToken: stored.refreshToken };
     exchange({ method: "POST", url: "/auth/logout", data }).catch(() => {});
   }
-  await expireSession();
-  await clearShelves(owner);
+  announceSignOut(owner);
+  await leave(owner);
+}
+
+/** Signing out in one tab signs the account out of the others, even offline. Returns how to stop. */
+export function watchSignOuts(): () => void {
+  return onSignOutElsewhere((owner) => void (owner === currentOwner() && leave(owner)));
 }

@@ -1,109 +1,121 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { type InfiniteData, type Query, type QueryKey } from "@tanstack/react-query";
-import { ADMIN, FLEETING, serverCache } from "../api/serverCache";
-import { CACHE_BYTES, CACHE_ENTRY_BYTES, CACHED_PAGES } from "../constants/limits";
+import type { Post } from "@tribal-news/contract";
+import { serverCache } from "../api/serverCache";
+import { CACHE_BYTES } from "../constants/limits";
+import { type Entry, isKept, planCache, POST_ROW, withPosts } from "./cachePlan";
 
-// Raise the version when a cached reply changes shape; older entries are then dropped at start.
+// Keys are `cache:<version>:<owner>:<row>`. Raise the version when a cached reply changes shape:
+// rows of a version that is not read here are dropped.
 const ROOT = "cache:";
-const prefixFor = (owner: string): string => `${ROOT}1:${owner}:`;
+const prefixFor = (owner: string, version: number = 2): string => `${ROOT}${version}:${owner}:`;
+/** Its replies hold whole posts. */
+const FIRST_VERSION = 1;
 
-/** Small, and what matters most with no signal, so never evicted. */
-const ESSENTIAL: unknown[] = ["alerts", "community", "likedIds"];
+const ownerOf = (key: string): string => key.split(":")[2] ?? "";
+const cacheKeys = async (): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ROOT));
 
-interface Entry {
-  queryKey: QueryKey;
-  updatedAt: number;
-  data: unknown;
+let openOwner: string | null = null;
+/** Shrinks, until the next start, each time that the phone turns out to be full. */
+let room = CACHE_BYTES;
+let evictableBytes = 0;
+let stored = new Map<string, string | null>();
+let writing: Promise<void> = Promise.resolve();
+let isDue = false;
+
+async function removeAll(keys: string[]): Promise<void> {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
-const kept = new Map<string, { bytes: number; rank: number }>();
-let prefix: string | null = null;
-let writing: Promise<unknown> = Promise.resolve();
-
-const bytesIn = (text: string): number => new TextEncoder().encode(text).length;
-
-/** Lower ranks are evicted first: single posts, then lists, each oldest first. */
-function rankOf({ queryKey: [root], updatedAt }: Entry): number {
-  if (ESSENTIAL.includes(root)) return Infinity;
-  return root === "post" ? updatedAt : updatedAt * 2;
+function shrink(): boolean {
+  if (evictableBytes === 0) return false;
+  room = evictableBytes / 2;
+  return true;
 }
 
-/** A long list keeps only as many of its first pages as fit. */
-function serialise(entry: Entry, pageCount: number = CACHED_PAGES): string | null {
-  const { pages, pageParams } = (entry.data ?? {}) as Partial<InfiniteData<unknown>>;
-  const data = pages
-    ? { pages: pages.slice(0, pageCount), pageParams: pageParams?.slice(0, pageCount) }
-    : entry.data;
-  const text = JSON.stringify({ ...entry, data });
-  if (bytesIn(text) <= CACHE_ENTRY_BYTES) return text;
-  return pages && pageCount > 1 ? serialise(entry, pageCount - 1) : null;
-}
-
-async function evictDownTo(limit: number): Promise<void> {
-  let total = [...kept.values()].reduce((sum, { bytes }) => sum + bytes, 0);
-  for (const [key, { bytes, rank }] of [...kept].sort(([, a], [, b]) => a.rank - b.rank)) {
-    if (total <= limit || rank === Infinity) return;
-    total -= bytes;
-    kept.delete(key);
-    await AsyncStorage.removeItem(key);
+async function write(owner: string): Promise<void> {
+  const plan = planCache(room);
+  evictableBytes = plan.evictableBytes;
+  const wanted = new Map([...plan.texts].map(([name, text]) => [prefixFor(owner) + name, text]));
+  // Listed each time, since another tab may have added or removed rows.
+  const present = new Set((await cacheKeys()).filter((key) => ownerOf(key) === owner));
+  await removeAll([...present].filter((key) => !wanted.has(key)));
+  const changed = [...wanted].filter(
+    ([key, text]) => !present.has(key) || stored.get(key) !== text,
+  );
+  try {
+    if (changed.length > 0) await AsyncStorage.multiSet(changed);
+    stored = wanted;
+  } catch {
+    if (shrink() && owner === openOwner) await write(owner);
   }
 }
 
-async function save(key: string, entry: Entry): Promise<void> {
-  const text = entry.data === undefined ? null : serialise(entry);
-  kept.delete(key);
-  if (text === null) return AsyncStorage.removeItem(key);
-  await evictDownTo(CACHE_BYTES - bytesIn(text));
-  await AsyncStorage.setItem(key, text);
-  kept.set(key, { bytes: bytesIn(text), rank: rankOf(entry) });
-}
-
-function mirror({ queryKey, queryHash, state }: Query, isRemoved: boolean): void {
-  if (prefix === null || queryKey[0] === ADMIN || queryKey[0] === FLEETING) return;
-  const key = prefix + queryHash;
-  const entry = {
-    queryKey,
-    updatedAt: state.dataUpdatedAt,
-    data: isRemoved ? undefined : state.data,
-  };
-  // A failed write must not leave an older copy, which may hold what has been withdrawn.
-  writing = writing
-    .then(() => save(key, entry).catch(() => AsyncStorage.removeItem(key)))
-    .catch(() => {});
+/** Brings the phone in line with React Query. Changes that come during a write share the next one. */
+function mirror(): Promise<void> {
+  if (isDue) return writing;
+  isDue = true;
+  writing = writing.then(async () => {
+    isDue = false;
+    if (openOwner) await write(openOwner).catch(() => {});
+  });
+  return writing;
 }
 
 serverCache.getQueryCache().subscribe((event) => {
-  if (event.type === "removed") mirror(event.query, true);
-  if (event.type === "updated" && event.action.type === "success") mirror(event.query, false);
+  const isChange =
+    event.type === "removed" ||
+    (event.type === "updated" && ["success", "setState"].includes(event.action.type));
+  if (isChange && openOwner && isKept(event.query)) void mirror();
 });
 
-/** Stops mirroring, and waits for what is being written. */
+/** Finishes what is being written, and stops mirroring. */
 export async function closeCache(): Promise<void> {
-  prefix = null;
+  await writing;
+  openOwner = null;
   await writing;
 }
 
-/** Loads one owner's cache into React Query, removes every other, and mirrors changes from then on. */
-export async function openCache(owner: string): Promise<void> {
-  await closeCache();
-  kept.clear();
-  const own = prefixFor(owner);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ROOT));
-  for (const key of keys) if (!key.startsWith(own)) await AsyncStorage.removeItem(key);
-  for (const [key, text] of await AsyncStorage.multiGet(
-    keys.filter((key) => key.startsWith(own)),
-  )) {
-    if (text === null) continue;
-    const entry = JSON.parse(text) as Entry;
-    serverCache.setQueryData(
-      entry.queryKey,
-      (fresher: unknown) => (fresher ? undefined : entry.data),
-      entry,
-    );
-    kept.set(key, { bytes: bytesIn(text), rank: rankOf(entry) });
-  }
-  prefix = own;
+function readRows<Value>(prefix: string, isWanted: (name: string) => boolean): Value[] {
+  return [...stored].flatMap(([key, text]) => {
+    if (!text || !key.startsWith(prefix) || !isWanted(key.slice(prefix.length))) return [];
+    try {
+      return [JSON.parse(text) as Value];
+    } catch {
+      // A damaged row is fetched again.
+      return [];
+    }
+  });
 }
 
-/** Gives up all that can be fetched again, to make room for unsent work. */
-export const evictCache = (): Promise<void> => evictDownTo(0);
+function restore({ queryKey, updatedAt }: Entry, data: unknown): void {
+  serverCache.setQueryData(queryKey, (fresher) => (fresher ? undefined : data), { updatedAt });
+}
+
+/** Loads one owner's cache into React Query, and mirrors changes from then on. */
+export async function openCache(owner: string): Promise<void> {
+  await closeCache();
+  room = CACHE_BYTES;
+  const keys = (await cacheKeys()).filter((key) => ownerOf(key) === owner);
+  // What cannot be read is replaced by the next write.
+  stored = new Map(await AsyncStorage.multiGet(keys).catch(() => []));
+  const isPost = (name: string): boolean => name.startsWith(POST_ROW);
+  const posts = new Map(readRows<Post>(prefixFor(owner), isPost).map((post) => [post.id, post]));
+  for (const entry of readRows<Entry>(prefixFor(owner), (name) => !isPost(name)))
+    restore(entry, withPosts(entry, posts));
+  for (const entry of readRows<Entry>(prefixFor(owner, FIRST_VERSION), () => true))
+    restore(entry, entry.data);
+  openOwner = owner;
+}
+
+export async function removeCachesBut(owners: string[]): Promise<void> {
+  await removeAll((await cacheKeys()).filter((key) => !owners.includes(ownerOf(key))));
+}
+
+/** Gives up half of what can be fetched again, for unsent work. Resolves to false if there is none. */
+export async function evictCache(): Promise<boolean> {
+  await mirror();
+  if (!openOwner || !shrink()) return false;
+  await mirror();
+  return true;
+}

@@ -31,7 +31,12 @@ const KIND = "drafts";
 export const unsentDraft = (formId: string): UnsentDraft | undefined =>
   useDrafts.getState().unsent[formId];
 
-export const countUnsentDrafts = (): number => Object.keys(useDrafts.getState().unsent).length;
+/** Those that another tab has written count too. */
+export async function countUnsentDrafts(): Promise<number> {
+  const onPhone = await shelf<UnsentDraft>(currentOwner(), KIND).readAll();
+  const formIds = Object.keys(useDrafts.getState().unsent);
+  return new Set(formIds.concat(onPhone.map(({ form }) => form.id))).size;
+}
 
 export const isRivalled = (refusal?: CallFailure): boolean => refusal?.code === "draft_stale";
 

@@ -2,11 +2,9 @@ import { PICTURE_WIDTHS, type PictureWidth, type StoredFile } from "@tribal-news
 import { Image } from "expo-image";
 import { create } from "zustand";
 import { hasStatus } from "../api/failure";
-import { downloadFile, fileQuery } from "../api/media";
-import { serverCache } from "../api/serverCache";
+import { downloadFile } from "../api/media";
 import { files } from "../device/files";
 import type { Place } from "../device/files.types";
-import { onReconnect } from "./connection";
 import { currentOwner } from "./session";
 
 const KEPT_PHOTOS = 300;
@@ -114,35 +112,16 @@ export async function forgetFiles(mediaKeys: string[]): Promise<void> {
   await files.remove("photos", currentOwner(), mediaKeys);
 }
 
-/** A download can outlast its post's place in the cache, so the server is asked about each. */
-async function dropWithdrawnDownloads(): Promise<void> {
-  for (const key of await files.keys("documents", currentOwner())) {
-    await serverCache.fetchQuery({ ...fileQuery(key), staleTime: 0 }).catch((error: unknown) => {
-      if (!hasStatus(error, 404)) throw error;
-      serverCache.removeQueries({ queryKey: fileQuery(key).queryKey });
-      return forgetFiles([key]);
-    });
-  }
-}
-
-/** Removes every other account's files, and this one's oldest photos. */
+/** Stops the last account's transfers, and removes this one's oldest photos. */
 export async function openFiles(owner: string): Promise<void> {
   photoFetches.abort();
   photoFetches = new AbortController();
   stopDownloads(Object.keys(useDownloads.getState()));
   useDownloads.setState({}, true);
-  await files.removeAllBut(owner);
   await Image.clearMemoryCache();
   // The first screen does not wait for this.
   files
     .keys("photos", owner)
     .then((keys) => files.remove("photos", owner, keys.slice(0, -KEPT_PHOTOS)))
     .catch(() => {});
-}
-
-/** Checks the downloads now and after each reconnection. Returns how to stop. */
-export function watchDownloads(): () => void {
-  const check = (): void => void dropWithdrawnDownloads().catch(() => {});
-  check();
-  return onReconnect(check);
 }

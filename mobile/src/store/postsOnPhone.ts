@@ -1,66 +1,83 @@
-import { CATEGORIES, MINUTE, SECOND } from "@tribal-news/contract";
+import { type Post, SECOND } from "@tribal-news/contract";
 import debounce from "lodash.debounce";
-import { cachedPosts, dropCachedPosts } from "../api/cachedPosts";
-import { alertsQuery, type FeedFilter, feedQuery } from "../api/feed";
+import { onFullCheck } from "../api/alertStrip";
+import { cachedPosts } from "../api/cachedPosts";
+import { hasStatus } from "../api/failure";
 import { http } from "../api/http";
-import { favouritesQuery, likedIdsQuery } from "../api/likes";
+import { POST_KEY } from "../api/posts";
 import { serverCache } from "../api/serverCache";
-import { forgetFiles } from "./keptFiles";
-import { currentUser } from "./session";
+import { useConnection } from "./connection";
+import { dropWithdrawnFiles } from "./withdrawnFiles";
+import { useSession } from "./session";
+import { doubtEveryList, makeRoomFor, stockUp } from "./stock";
+import { changeCachedPosts, checkCachedPosts, dropPosts } from "./withdrawals";
 
-const IDS_PER_CALL = 500;
-const STOCK_LASTS = 15 * MINUTE;
+/** Posts that are known to have changed, each with the time from which a copy of it is good. */
+const changed = new Map<string, number>();
 
-const EVERY_VIEW: FeedFilter[] = [
-  {},
-  ...CATEGORIES.map((category) => ({ category })),
-  { category: "event", view: "upcoming" },
-  { category: "job", view: "open" },
-];
-
-async function dropWithdrawn(): Promise<void> {
-  const posts = [...cachedPosts().values()].map(({ post }) => post);
-  for (let start = 0; start < posts.length; start += IDS_PER_CALL) {
-    const asked = posts.slice(start, start + IDS_PER_CALL);
-    const { ids } = await http.post<{ ids: string[] }>("/posts/visible", {
-      ids: asked.map(({ id }) => id),
-    });
-    const gone = asked.filter(({ id }) => !ids.includes(id));
-    if (gone.length === 0) continue;
-    dropCachedPosts(new Set(gone.map(({ id }) => id)));
-    await forgetFiles(gone.flatMap((post) => post.imageKeys.concat(post.documentKey ?? [])));
-  }
+/** For the live stream's word that these posts have changed. The next sync follows them up. */
+export async function notePostChanges(ids: string[]): Promise<void> {
+  for (const id of ids) changed.set(id, Date.now());
 }
 
-/** Fetches the views that the reader has not opened, one at a time, for when there is no signal. */
-async function stockUp(isStopped: () => boolean): Promise<void> {
-  const isDue = (key: readonly unknown[]): boolean =>
-    !isStopped() && Date.now() - (serverCache.getQueryState(key)?.dataUpdatedAt ?? 0) > STOCK_LASTS;
-  for (const query of EVERY_VIEW.map(feedQuery)) {
-    if (isDue(query.queryKey)) await serverCache.fetchInfiniteQuery({ ...query, pages: 1 });
+async function followChange(id: string, since: number): Promise<void> {
+  const held = cachedPosts().get(id);
+  try {
+    const post = held && held.checkedAt > since ? held.post : await http.get<Post>(`/posts/${id}`);
+    makeRoomFor(post);
+    changeCachedPosts((copy) => (copy.id === id ? post : copy));
+  } catch (error) {
+    if (!hasStatus(error, 404)) throw error;
+    dropPosts([id]);
   }
-  if (!currentUser()) return;
-  if (isDue(likedIdsQuery.queryKey)) await serverCache.fetchQuery(likedIdsQuery);
-  if (isDue(favouritesQuery.queryKey)) await serverCache.fetchInfiniteQuery(favouritesQuery);
+  if (changed.get(id) === since) changed.delete(id);
+}
+
+async function sync(isStopped: () => boolean): Promise<void> {
+  for (const id of await checkCachedPosts()) if (!changed.has(id)) changed.set(id, Date.now());
+  await dropWithdrawnFiles();
+  for (const [id, since] of [...changed]) if (!isStopped()) await followChange(id, since);
+  await stockUp(isStopped);
+  if (!isStopped()) await dropWithdrawnFiles();
 }
 
 /** After each check with the server, brings the rest of the phone's posts in line. Returns how to stop. */
 export function watchPosts(): () => void {
   let isStopped = false;
-  const tidy = debounce(() => {
-    dropWithdrawn()
-      .then(() => stockUp(() => isStopped))
+  let turn = Promise.resolve();
+  let isWaiting = false;
+
+  const syncSoon = debounce(() => {
+    if (isWaiting) return;
+    isWaiting = true;
+    turn = turn.then(async () => {
+      isWaiting = false;
+      if (isStopped || useConnection.getState().isOffline) return;
       // The next check tries again.
-      .catch(() => {});
+      await sync(() => isStopped).catch(() => {});
+    });
   }, SECOND);
-  const unsubscribe = serverCache.getQueryCache().subscribe((event) => {
-    const isFetched =
-      event.type === "updated" && event.action.type === "success" && !event.action.manual;
-    if (isFetched && event.query.queryKey[0] === alertsQuery.queryKey[0]) tidy();
-  });
+
+  const stops = [
+    onFullCheck(syncSoon),
+    serverCache.getQueryCache().subscribe((event) => {
+      if (event.type !== "updated" || event.action.type !== "error") return;
+      const [root, id] = event.query.queryKey as string[];
+      if (root !== POST_KEY[0] || !id || !hasStatus(event.action.error, 404)) return;
+      dropPosts([id]);
+      syncSoon();
+    }),
+    useSession.subscribe(({ session: now }, { session: before }) => {
+      if (now?.user.id !== before?.user.id) return changed.clear();
+      if (now?.user.groupIds.join() === before?.user.groupIds.join()) return;
+      doubtEveryList();
+      syncSoon();
+    }),
+  ];
+  syncSoon();
   return () => {
     isStopped = true;
-    tidy.cancel();
-    unsubscribe();
+    syncSoon.cancel();
+    stops.forEach((stop) => stop());
   };
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onStoredElsewhere } from "../device/otherTabs";
 import { evictCache } from "./cacheOnPhone";
+import { currentOwner } from "./session";
 
 export interface Shelf<Value> {
   read(id: string): Promise<Value | null>;
@@ -9,9 +11,26 @@ export interface Shelf<Value> {
 }
 
 const rootFor = (owner: string): string => `work:${owner}:`;
+const prefixFor = (owner: string, kind: string): string => `${rootFor(owner)}${kind}:`;
+
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** One at a time, or a write that waited for room could land on top of a later one. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const turn = lastInLine.then(work);
+  lastInLine = turn.catch(() => {});
+  return turn;
+}
 
 async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+function put(key: string, text: string): Promise<void> {
+  return AsyncStorage.setItem(key, text).catch(async (error: unknown) => {
+    if (!(await evictCache())) throw error;
+    return put(key, text);
+  });
 }
 
 /**
@@ -19,23 +38,31 @@ async function keysUnder(prefix: string): Promise<string[]> {
  * evicted, survives an expired sign-in, and goes at sign-out. Later releases must still read it.
  */
 export function shelf<Value>(owner: string, kind: string): Shelf<Value> {
-  const prefix = `${rootFor(owner)}${kind}:`;
+  const prefix = prefixFor(owner, kind);
   const read = async (key: string): Promise<Value | null> =>
     JSON.parse((await AsyncStorage.getItem(key)) ?? "null") as Value | null;
   return {
-    read: (id) => read(prefix + id),
-    async readAll() {
-      const values: (Value | null)[] = await Promise.all((await keysUnder(prefix)).map(read));
-      return values.filter((value): value is Value => value !== null);
-    },
+    read: (id) => inTurn(() => read(prefix + id)),
+    readAll: () =>
+      inTurn(async () => {
+        const values: (Value | null)[] = await Promise.all((await keysUnder(prefix)).map(read));
+        return values.filter((value): value is Value => value !== null);
+      }),
     write(id, value) {
-      const put = (): Promise<void> => AsyncStorage.setItem(prefix + id, JSON.stringify(value));
-      return put().catch(() => evictCache().then(put));
+      const text = JSON.stringify(value);
+      return inTurn(() => put(prefix + id, text));
     },
-    remove: (id) => AsyncStorage.removeItem(prefix + id),
+    remove: (id) => inTurn(() => AsyncStorage.removeItem(prefix + id)),
   };
 }
 
-export async function clearShelves(owner: string): Promise<void> {
-  for (const key of await keysUnder(rootFor(owner))) await AsyncStorage.removeItem(key);
+/** Calls `listener` when another tab changes the present account's shelf. Returns how to stop. */
+export function watchShelf(kind: string, listener: () => void): () => void {
+  return onStoredElsewhere((key) => key.startsWith(prefixFor(currentOwner(), kind)) && listener());
+}
+
+export function clearShelves(owner: string): Promise<void> {
+  return inTurn(async () => {
+    for (const key of await keysUnder(rootFor(owner))) await AsyncStorage.removeItem(key);
+  });
 }

@@ -7,7 +7,7 @@ import { Button } from "../../components/Button";
 import { Pill } from "../../components/Pill";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
-import { removeErrand } from "../../store/outbox";
+import { removeErrand, retryErrand } from "../../store/outbox";
 import { useOwner } from "../../store/session";
 import { shared } from "../../styles/shared";
 import { toastFailure } from "../../utils/toast";
@@ -52,6 +52,11 @@ export function UnsentMessage({ errand: { id, text, refusal } }: UnsentMessagePr
           <AppText variant="smallStrong" tone="emergency">
             {refusal}
           </AppText>
+          <Button
+            look="text"
+            label={strings.common.retry}
+            onPress={() => retryErrand(id).catch(toastFailure)}
+          />
           <Button
             look="text"
             label={words.discard}
