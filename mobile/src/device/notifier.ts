@@ -12,6 +12,20 @@ const TASK = "check-inbox";
 /** The shortest that either system allows. */
 const CHECK_MINUTES = 15;
 const hasChannels = Platform.OS === "android";
+const ALERT_VIBRATION = [0, 600, 200, 600, 200, 600];
+
+// Android 7 has no channels, so each notification there brings its own priority and vibration.
+const URGENCY = {
+  alert: {
+    interruptionLevel: "timeSensitive",
+    priority: Notifications.AndroidNotificationPriority.MAX,
+    vibrate: ALERT_VIBRATION,
+  },
+  notice: {
+    interruptionLevel: "active",
+    priority: Notifications.AndroidNotificationPriority.DEFAULT,
+  },
+} satisfies Record<string, Notifications.NotificationContentInput>;
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -28,13 +42,17 @@ async function makeChannels(): Promise<void> {
     importance: Notifications.AndroidImportance.MAX,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
     enableVibrate: true,
-    vibrationPattern: [0, 600, 200, 600, 200, 600],
+    vibrationPattern: ALERT_VIBRATION,
   });
   await Notifications.setNotificationChannelAsync(NOTICES, {
     name: strings.inbox.channels.notices,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
+
+/** By `status`: Android's `granted` stays true when notifications are off for the whole app. */
+const isPermitted = async (): Promise<boolean> =>
+  (await Notifications.getPermissionsAsync()).status === "granted";
 
 export const notifier: Notifier = {
   async prepare() {
@@ -45,15 +63,14 @@ export const notifier: Notifier = {
   },
 
   async alertReach() {
-    const { granted } = await Notifications.getPermissionsAsync();
     const channel = hasChannels ? await Notifications.getNotificationChannelAsync(ALERTS) : null;
     const isChannelOff = channel?.importance === Notifications.AndroidImportance.NONE;
-    return granted && !isChannelOff ? "allowed" : "blocked";
+    return (await isPermitted()) && !isChannelOff ? "allowed" : "blocked";
   },
 
   async show({ key, title, body, isAlert, message }) {
     // iOS fails the call when permission is denied.
-    if (!(await Notifications.getPermissionsAsync()).granted) return;
+    if (!(await isPermitted())) return;
     await Notifications.scheduleNotificationAsync({
       identifier: key,
       content: {
@@ -61,7 +78,7 @@ export const notifier: Notifier = {
         body,
         data: { ...message },
         sound: true,
-        interruptionLevel: isAlert ? "timeSensitive" : "active",
+        ...URGENCY[isAlert ? "alert" : "notice"],
       },
       trigger: hasChannels ? { channelId: isAlert ? ALERTS : NOTICES } : null,
     });
