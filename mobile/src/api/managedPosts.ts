@@ -1,12 +1,21 @@
-import type { UseQueryOptions } from "@tanstack/react-query";
+import type { InfiniteData, UseQueryOptions } from "@tanstack/react-query";
 import type { ConsolePostsQuery, Page, Post, PostChanges } from "@tribal-news/contract";
 import { CallFailure } from "./failure";
 import { http } from "./http";
-import { type PagedOptions, pagedQuery } from "./paged";
-import { ADMIN } from "./serverCache";
+import { itemsOf, type PagedOptions, pagedQuery } from "./paged";
+import { ADMIN, serverCache } from "./serverCache";
+
+const LIST_KEY = [ADMIN, "postList"];
 
 export const managedPostsQuery = (status: ConsolePostsQuery["status"]): PagedOptions<Page<Post>> =>
-  pagedQuery([ADMIN, "postList", status], "/admin/posts", { status });
+  pagedQuery([...LIST_KEY, status], "/admin/posts", { status });
+
+/** A post as the console's list last showed it. */
+export const listedPost = (id?: string): Post | undefined =>
+  serverCache
+    .getQueriesData<InfiniteData<Page<Post>>>({ queryKey: LIST_KEY })
+    .flatMap(([, list]) => itemsOf(list))
+    .find((post) => post.id === id);
 
 export const managedPostQuery = (id: string): UseQueryOptions<Post> => ({
   queryKey: [ADMIN, "postToEdit", id],

@@ -10,8 +10,13 @@ export interface PendingQuery {
   refetch: () => unknown;
 }
 
+interface NotLoadedProps {
+  query: PendingQuery;
+  whenOffline?: { title: string; hint: string };
+}
+
 /** Stands where a query's data will be: skeletons while it loads, then the reason and a retry. */
-export function NotLoaded({ query }: { query: PendingQuery }): ReactElement {
+export function NotLoaded({ query, whenOffline }: NotLoadedProps): ReactElement {
   if (!query.error) return <Skeletons />;
   const isOffline = isOfflineFailure(query.error);
   return (
@@ -19,6 +24,7 @@ export function NotLoaded({ query }: { query: PendingQuery }): ReactElement {
       icon={isOffline ? "wifi" : "exclamation-circle"}
       title={strings.common.loadFailed}
       hint={isOffline ? strings.common.offlineHint : messageOf(query.error)}
+      {...(isOffline && whenOffline)}
       action={{
         label: strings.common.retry,
         busy: query.isFetching,

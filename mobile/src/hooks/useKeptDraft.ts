@@ -1,3 +1,4 @@
+import type { Post } from "@tribal-news/contract";
 import { useEffect } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { strings } from "../i18n/en";
@@ -16,10 +17,12 @@ export function changedValues(values: FieldValues, defaults: FieldValues = {}): 
 /**
  * Keeps a form's changes on the phone under `id`, and restores them when it opens again. Only changed
  * fields are kept, so the rest follow the server. Call `discard` once they are sent or unwanted.
+ * An `editedPost` is kept with them, so that it can be opened again with no signal.
  */
 export function useKeptDraft<Values extends FieldValues, Checked = Values>(
   form: UseFormReturn<Values, unknown, Checked>,
   id: string,
+  editedPost?: Post,
 ): { discard(): Promise<void> } {
   useEffect(() => {
     const drafts = editorDrafts();
@@ -33,22 +36,23 @@ export function useKeptDraft<Values extends FieldValues, Checked = Values>(
       const text = JSON.stringify(changed);
       if (text === written) return;
       written = text;
-      (text === "{}" ? drafts.remove(id) : drafts.write(id, changed)).catch(() =>
+      (text === "{}" ? drafts.remove(id) : drafts.write(id, { ...changed, editedPost })).catch(() =>
         showToast(strings.common.storageFull, { tone: "problem" }),
       );
     }
 
     void drafts.read(id).then((kept) => {
       if (!kept || !isOpen) return;
+      const { editedPost: _, ...fields } = kept;
       // Whatever was typed while the phone was being read wins.
-      form.reset({ ...form.getValues(), ...kept, ...changes() }, { keepDefaultValues: true });
+      form.reset({ ...form.getValues(), ...fields, ...changes() }, { keepDefaultValues: true });
     });
     const unsubscribe = form.subscribe({ formState: { values: true }, callback: keep });
     return () => {
       isOpen = false;
       unsubscribe();
     };
-  }, [form, id]);
+  }, [form, id, editedPost]);
 
   return { discard: () => editorDrafts().remove(id) };
 }

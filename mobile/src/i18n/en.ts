@@ -1,4 +1,4 @@
-import type { Role, Severity, Topic } from "@tribal-news/contract";
+import type { Role, Topic } from "@tribal-news/contract";
 
 // Every visible string. To translate the app, copy this file and change the words.
 
@@ -29,6 +29,10 @@ const common = {
   unexpected: "Something went wrong. Please try again.",
   checkFields: "Some fields need another look.",
   storageFull: "This phone is out of room, so your change was not saved on it.",
+  notSent: {
+    like: (reason: string) => `A change to your Favourites was not saved. ${reason}`,
+    ticketMessage: (reason: string) => `A message of yours under Support was not sent. ${reason}`,
+  },
   updateReady: "A new version of the app is ready.",
   update: "Update",
   crashed: "This screen stopped working",
@@ -44,7 +48,7 @@ const common = {
 
 /** Patterns in capitals and `h:mm a` are moment's format tokens. */
 const formats = {
-  time: "h:mm a",
+  time: "h:mm\u00a0a",
   timeWithoutPeriod: "h:mm",
   day: "MMMM D",
   dayWithYear: "MMMM D, YYYY",
@@ -316,6 +320,7 @@ const alerts = {
   atTime: (time: string) => `at ${time}`,
   whatToDo: "What to do",
   updates: "Updates",
+  latestUpdate: "Latest update",
   firstSent: "The alert was sent.",
   raisedTo: (severity: string) => `raised to ${severity}`,
   loweredTo: (severity: string) => `lowered to ${severity}`,
@@ -340,11 +345,6 @@ const inbox = {
   none: "Nothing in your Inbox yet",
   noneHint: "Alerts and notices from the band office will arrive here.",
   guestNote: "As a guest you get public alerts only. Sign in for your other notices.",
-  severities: {
-    emergency: "Emergency",
-    warning: "Warning",
-    advisory: "Advisory",
-  } satisfies Record<Severity, string>,
   ended: "Ended",
   overtaken: "Since updated",
   channels: { alerts: "Emergency alerts", notices: "News and notices" },
@@ -600,6 +600,14 @@ const editor = {
   livePublishAtHint: "Changing this moves the post in the feed.",
 
   unsent: "Your changes are kept on this device until you save them.",
+  unsentPost: "Not sent yet",
+  unsentChanges: "Changes not sent yet",
+  onThisDevice: "Kept on this device",
+  untitled: "No title yet",
+  cannotPublish: {
+    title: "Publishing needs a signal",
+    hint: "What you wrote is kept on this device. It will not go out until you publish it.",
+  },
   discard: "Discard changes",
   discardTitle: "Discard your changes?",
   discardHint: "What you changed here will be lost.",
@@ -660,6 +668,7 @@ const sending = {
   alreadySent:
     "An earlier version of this did go out, but your changes since then were not sent. Check what went out before you send another.",
   sendAnother: "Send this as well",
+  wentOutEarlier: "What you last tried to send did go out.",
   audience: "Who gets it",
   reach: {
     everyone: "Goes to everyone, guests included.",
@@ -674,6 +683,9 @@ const sending = {
     instructions: "What to do",
     area: "Area (optional)",
     areaHint: "Name the roads, subdivisions or reserves that it covers.",
+    road: "Closed road",
+    nameRoad: "Say which road is closed, and where.",
+    namePerson: "Add the person's name to the title.",
     expiry: "Ends by itself (optional)",
     expiryHint: "In the Nation's time. Leave it empty and the alert stays up until you end it.",
     body: "More detail (optional)",
@@ -685,6 +697,7 @@ const sending = {
     advisory: "Good to know.",
   },
   area: (area: string) => `Area: ${area}`,
+  noArea: "No area is named, so people will take it to mean the whole community.",
   until: (when: string) => `Ends by itself ${when}`,
   editor: {
     title: "Send an alert",
@@ -693,9 +706,11 @@ const sending = {
     other: "Something else",
     startAgain: "Start again",
     startAgainTitle: "Delete what you have written?",
-    startAgainNote: "If you already tried to send it, look in Alerts first: it may have gone out.",
+    startAgainNote: "This does not call back anything that has already gone out.",
     deleteDraft: "Delete it",
-    seeAlerts: "See alerts",
+    alreadyInEffect:
+      "An alert is already in effect. If this is about the same thing, update that one, so that people are not told two things at once.",
+    updateInstead: (title: string) => `Update “${title}”`,
     confirm: "Send this alert?",
     send: "Send alert now",
     sent: "Alert sent",
@@ -706,30 +721,43 @@ const sending = {
     evacuationOrder: {
       title: "Evacuation order",
       instructions:
-        "Leave now. Take your medicines, ID and pets. Help Elders and neighbours if you safely can. Call 911 if you cannot get out.",
+        "Leave the area now. Take your medicine, ID and pets. Help Elders and neighbours if it is safe to. If you cannot get out, call 911 or your local emergency number.",
+      hint: "Add which way to go, and where to check in.",
+      allClear: "The evacuation order is lifted. You may go home.",
     },
     evacuationAlert: {
       title: "Evacuation alert",
       instructions:
-        "Be ready to leave at short notice. Pack medicines, ID and clothes, and fuel your vehicle. Tell the band office if you will need a ride.",
+        "Get ready to leave quickly. Pack medicine, ID, clothes and what your children and pets need. Fill up your vehicle. Tell the band office now if you will need a ride.",
+      hint: "Add what the danger is, and where people would go.",
+      allClear: "The evacuation alert is lifted. You no longer need to be ready to leave.",
     },
     boilWater: {
       title: "Boil water advisory",
       instructions:
-        "Keep tap water at a rolling boil for one minute before you drink it, cook with it or brush your teeth. Do the same for baby formula and ice.",
+        "Boil tap water before you use it. Keep it at a rolling boil for at least one minute, then let it cool. Use boiled or bottled water to drink, cook, wash food, brush teeth, and make baby formula or ice.",
+      hint: "Boiling kills germs. If the trouble is fuel or a chemical, tell people not to drink the water at all.",
+      allClear: "The boil water advisory is lifted. You no longer need to boil tap water.",
     },
     roadClosure: {
       title: "Road closure",
-      instructions: "Stay off the closed road, and do not drive around barriers.",
+      instructions: "Stay off this road. Do not drive around barriers.",
+      hint: "Add the way around, if there is one.",
+      allClear: "The road is open again.",
     },
     powerOutage: {
       title: "Power outage",
       instructions:
-        "Stay at least 10 metres from fallen lines. Never run a generator or barbecue indoors. Check on Elders and anyone who needs power for medical equipment.",
+        "Stay at least 10 metres (33 feet) from fallen power lines. Never use a generator, barbecue or camp stove indoors: the fumes can kill. Check on Elders and anyone who needs power for medical equipment.",
+      hint: "Add where people can warm up or charge a phone.",
+      allClear: "The power is back on.",
     },
     missingPerson: {
       title: "Missing person",
-      instructions: "If you have seen this person or know where they may be, call 911.",
+      instructions:
+        "If you have seen this person or know where they may be, call 911 or your local police now.",
+      hint: "Add their age, what they look like, and where and when they were last seen.",
+      allClear: "The search has ended. Thank you for your help.",
     },
   },
   list: {
@@ -762,6 +790,8 @@ const sending = {
     open: "Send an update",
     text: "What has changed",
     sayAgain: "The severity has changed. Say what people should do now.",
+    raise: "Raise to an evacuation order",
+    raised: "The evacuation alert is now an order.",
     checkTitle: "Check that the title still fits.",
     confirm: "Send this update?",
     send: "Send update now",
@@ -793,7 +823,7 @@ const sending = {
     one: "One person",
     person: "Person",
     choosePerson: "Choose the person.",
-    onlyPerson: "Goes only to the person you chose.",
+    onlyPerson: (name: string, email: string) => `Goes only to ${name} (${email}).`,
     confirm: "Send this notice?",
     send: "Send notice now",
     sent: "Notice sent",
@@ -841,7 +871,6 @@ const support = {
     noneSentHint: "Send someone a document to authorize, and their answer appears here.",
     add: "New request",
     titleField: "Title",
-    documentHint: "A PDF or JPEG of up to 20 MB.",
     internalField: "Internal, to another administrator",
     recipient: "Who should answer",
     send: "Send request",

@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { Bound } from "../../components/Bound";
 import { OneOfField, YesNoField } from "../../components/ChoiceFields";
 import { DayField } from "../../components/DateFields";
-import { FileField } from "../../components/FileField";
+import { DocumentField } from "../../components/DocumentField";
 import { PhotosField } from "../../components/PhotosField";
 import { TextField } from "../../components/TextField";
 import { strings } from "../../i18n/en";
@@ -56,14 +56,7 @@ export function ContentFields({ control, isStored }: ContentFieldsProps): ReactE
         </Bound>
       )}
       <Bound control={control} name="documentKey">
-        {(field) => (
-          <FileField
-            {...field}
-            accepts="document"
-            label={words.document}
-            hint={words.documentHint}
-          />
-        )}
+        {(field) => <DocumentField {...field} />}
       </Bound>
       <Bound control={control} name="photos">
         {(field) => <PhotosField {...field} label={words.photos} />}

@@ -7,9 +7,10 @@ import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { Screen } from "../../components/Screen";
-import { useKeptDraft } from "../../hooks/useKeptDraft";
+import { changedValues, useKeptDraft } from "../../hooks/useKeptDraft";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
+import { editorDrafts, postDraftId } from "../../store/editorDrafts";
 import { stateOf } from "../../utils/postState";
 import { showToast } from "../../utils/toast";
 import { ContentFields } from "./ContentFields";
@@ -42,13 +43,18 @@ export function Editor({ stored: latest, zone, onSaved }: EditorProps): ReactEle
     resolver: postResolver(zone),
     defaultValues: valuesOf(stored ?? {}, zone),
   });
-  const draft = useKeptDraft(form, `post:${stored?.id ?? "new"}`);
+  const draft = useKeptDraft(form, postDraftId(stored?.id), stored);
   const busy = form.formState.isSubmitting;
   const close = (): void => setSheet(null);
 
   const saveAs = (status: PostStatus) => async (input: PostInput) => {
+    const sent = { ...form.getValues() };
     const post = await sendPost(form, { ...input, status }, zone, stored).finally(close);
+    // On a weak signal there is time to go on typing.
+    const { attempts: _, ...typedSince } = changedValues(form.getValues(), sent);
     await draft.discard();
+    if (Object.keys(typedSince).length > 0)
+      await editorDrafts().write(postDraftId(post.id), { ...typedSince, editedPost: post });
     void refreshPosts();
     const state = input.publishAt ? stateOf(post, Date.now()) : status;
     showToast(isLive && state === "published" ? strings.common.saved : words.done[state]);
@@ -58,7 +64,8 @@ export function Editor({ stored: latest, zone, onSaved }: EditorProps): ReactEle
   const publish = useSubmit(form, saveAs("published"));
   const saveDraft = useSubmit(form, saveAs("draft"));
   const archive = useSubmit(form, saveAs("archived"));
-  const isPublished = stored?.status === "published";
+  // A colleague may have taken it down since, and saving must then not look harmless.
+  const isPublished = latest?.status === "published";
   const askIfPublished = (onConfirm: () => void) => () =>
     isPublished ? setSheet({ name: "withdraw", onConfirm }) : onConfirm();
 
@@ -79,11 +86,11 @@ export function Editor({ stored: latest, zone, onSaved }: EditorProps): ReactEle
       <ButtonRow>
         <Button
           look="outlined"
-          label={stored && stored.status !== "draft" ? words.unpublish : words.saveDraft}
+          label={latest && latest.status !== "draft" ? words.unpublish : words.saveDraft}
           disabled={busy}
           onPress={askIfPublished(saveDraft)}
         />
-        {stored && stored.status !== "archived" && (
+        {latest && latest.status !== "archived" && (
           <Button
             look="outlined"
             label={words.archive}

@@ -1,13 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { communityQuery } from "../../api/community";
-import { managedPostQuery } from "../../api/managedPosts";
 import { EmptyState } from "../../components/EmptyState";
 import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { Editor } from "./Editor";
+import { usePostToEdit } from "./usePostToEdit";
 import { ZoneQuestion } from "./ZoneQuestion";
 
 const words = strings.editor;
@@ -15,15 +15,15 @@ const words = strings.editor;
 export function PostEditorScreen({ route, navigation }: ScreenProps<"PostEditor">): ReactElement {
   const id = route.params?.id;
   const community = useQuery({ ...communityQuery, staleTime: 0 });
-  const post = useQuery({ ...managedPostQuery(id ?? ""), enabled: id !== undefined });
-  if (!community.data || (id && !post.data)) {
+  const { post, query } = usePostToEdit(id);
+  if (!community.data || (id && !post)) {
     return (
       <Screen title={id ? words.editPost : words.newPost}>
-        <NotLoaded query={community.data ? post : community} />
+        <NotLoaded query={community.data ? query : community} />
       </Screen>
     );
   }
-  if (id && post.data?.alert) {
+  if (id && post?.alert) {
     const onPress = (): void => navigation.replace("AlertControl", { id });
     return (
       <Screen title={words.editPost}>
@@ -40,7 +40,7 @@ export function PostEditorScreen({ route, navigation }: ScreenProps<"PostEditor"
   return (
     <Editor
       key={`${id} ${community.data.timeZone}`}
-      stored={post.data}
+      stored={post}
       zone={community.data.zoneRules}
       // The person may have left while a slow save was under way.
       onSaved={() => navigation.isFocused() && navigation.popTo("PostList")}

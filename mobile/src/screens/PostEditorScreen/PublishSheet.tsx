@@ -36,7 +36,7 @@ export function PublishSheet(props: PublishSheetProps): ReactElement {
   if (!query.data) {
     return (
       <BottomSheet title={words.title} onClose={sheet.onClose}>
-        <NotLoaded query={query} />
+        <NotLoaded query={query} whenOffline={strings.editor.cannotPublish} />
       </BottomSheet>
     );
   }

@@ -11,6 +11,7 @@ import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import type { PostState } from "../../utils/postState";
 import { ManagedPostCard } from "./ManagedPostCard";
+import { UnsentPosts } from "./UnsentPosts";
 
 const words = strings.editor;
 const STATES = ["published", "scheduled", "draft", "archived"] as const;
@@ -32,6 +33,7 @@ export function PostListScreen({ navigation }: ScreenProps<"PostList">): ReactEl
       <CardList
         key={state}
         query={query}
+        header={<UnsentPosts />}
         items={itemsOf(query.data)}
         empty={{ icon: "newspaper", title: words.noPosts, hint: words.noPostsHint }}
         renderCard={(post) => <ManagedPostCard post={post} />}

@@ -6,7 +6,7 @@ import { sendRequest } from "../../api/requests";
 import { Bound } from "../../components/Bound";
 import { Button } from "../../components/Button";
 import { YesNoField } from "../../components/ChoiceFields";
-import { FileField } from "../../components/FileField";
+import { DocumentField } from "../../components/DocumentField";
 import { PersonField } from "../../components/PersonField";
 import { Screen } from "../../components/Screen";
 import { TextField } from "../../components/TextField";
@@ -47,14 +47,7 @@ export function RequestSenderScreen({ navigation }: ScreenProps<"RequestSender">
         {(field) => <TextField {...field} label={words.titleField} />}
       </Bound>
       <Bound control={control} name="documentKey">
-        {(field) => (
-          <FileField
-            {...field}
-            accepts="document"
-            label={words.document}
-            hint={words.documentHint}
-          />
-        )}
+        {(field) => <DocumentField {...field} />}
       </Bound>
       <Bound control={control} name="internal">
         {(field) => <YesNoField {...field} label={words.internalField} />}
