@@ -66,6 +66,13 @@ test("a PDF shows its facts first, downloads under its own name, and opens, shar
   expect(printAsync).toHaveBeenCalledWith({ uri });
 });
 
+test("a name with brackets, bars and percent signs downloads intact", async () => {
+  const name = "Minutes [draft] | 100% #2?.pdf";
+  await staffDocument(PDF, name);
+  await download();
+  expect(filesOnPhone().map((uri) => uri.split("/").pop())).toEqual([name]);
+});
+
 test("a JPEG is printed as a page, since only a PDF prints by its address", async () => {
   await staffDocument(JPEG, "Poster.jpg");
   await download();

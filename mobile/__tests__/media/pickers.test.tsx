@@ -1,5 +1,5 @@
 import { Buffer } from "node:buffer";
-import { saved } from "expo-image-manipulator";
+import { held, saved } from "expo-image-manipulator";
 import { useState } from "react";
 import { FileField } from "../../src/components/FileField";
 import { PhotosField } from "../../src/components/PhotosField";
@@ -47,6 +47,7 @@ test.each([
   await press("Choose a photo: Proof");
   expect(await screen.findByText("IMG_7.jpg")).toBeOnTheScreen();
   expect(saved).toEqual([expected]);
+  expect(held.size).toBe(0);
 });
 
 test.each([

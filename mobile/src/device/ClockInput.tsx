@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import moment from "moment";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 import { AppText } from "../components/AppText";
 import { Button } from "../components/Button";
@@ -11,6 +11,7 @@ import type { ClockInputProps } from "./ClockInput.types";
 
 const STORED = { date: "YYYY-MM-DD", time: "HH:mm" };
 const SHOWN = { date: strings.formats.fullDayWithYear, time: strings.formats.time };
+const staysOpen = Platform.OS === "ios";
 
 export function ClockInput({
   mode,
@@ -24,8 +25,17 @@ export function ClockInput({
   // The picker runs in UTC, where every wall-clock time exists exactly once.
   const chosen = moment.utc(value || moment().startOf("hour").format(STORED[mode]), STORED[mode]);
   const shown = value ? chosen.format(SHOWN[mode]) : strings.common.choose;
-  const staysOpen = Platform.OS === "ios";
-  const close = (): void => setOpen(false);
+  // Android's dialog goes back to `value` whenever a callback changes, so these two never do.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => void (latestOnChange.current = onChange));
+  const close = useCallback(() => setOpen(false), []);
+  const choose = useCallback(
+    (_event: unknown, date: Date) => {
+      setOpen(staysOpen);
+      latestOnChange.current(moment.utc(date).format(STORED[mode]));
+    },
+    [mode],
+  );
 
   return (
     <>
@@ -45,10 +55,7 @@ export function ClockInput({
           timeZoneName="UTC"
           value={chosen.toDate()}
           onDismiss={close}
-          onValueChange={(_event, date) => {
-            setOpen(staysOpen);
-            onChange(moment.utc(date).format(STORED[mode]));
-          }}
+          onValueChange={choose}
         />
       )}
       {isOpen && staysOpen && (

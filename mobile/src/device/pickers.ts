@@ -67,12 +67,15 @@ async function redraw(
   longestSide: number,
 ): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(file.uri);
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > longestSide) {
     context.resize(width > height ? { width: longestSide } : { height: longestSide });
   }
-  const { uri } = await (await context.renderAsync()).saveAsync({ format, compress: 0.82 });
-  context.release();
+  const redrawn = await context.renderAsync();
+  const { uri } = await redrawn.saveAsync({ format, compress: 0.82 });
+  // An open photo takes some 50 MB, and an old phone cannot hold ten until they are collected.
+  for (const held of [original, redrawn, context]) held.release();
   files.discard(file.uri);
   return { uri, name: file.name, mime: `image/${format}` };
 }
