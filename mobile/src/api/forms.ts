@@ -1,12 +1,5 @@
 import { queryOptions } from "@tanstack/react-query";
-import type {
-  Draft,
-  DraftInput,
-  MyForm,
-  StoredFile,
-  Submission,
-  SubmitInput,
-} from "@tribal-news/contract";
+import type { Draft, DraftInput, MyForm, Submission, SubmitInput } from "@tribal-news/contract";
 import { http } from "./http";
 import { fetchAllPages } from "./paged";
 import { refreshQueries, serverCache } from "./serverCache";
@@ -56,7 +49,3 @@ export async function postSubmission(
   amendCachedForm(id, { draft: null, submission });
   return submission;
 }
-
-/** Uploads a signature's PNG, and returns its key. */
-export const postSignature = async (body: FormData): Promise<string> =>
-  (await http.post<StoredFile>("/media", body)).key;

@@ -1,15 +1,15 @@
 import type { View } from "react-native";
 import { captureRef, releaseCapture } from "react-native-view-shot";
+import type { LocalFile } from "./files.types";
 
-/** Gives `send` the view as a PNG in a multipart body, and leaves no copy on the phone. */
+/** Gives `send` the view as a PNG, and leaves no copy on the phone. */
 export async function withImageOf<Reply>(
   view: View,
   name: string,
-  send: (body: FormData) => Promise<Reply>,
+  send: (file: LocalFile) => Promise<Reply>,
 ): Promise<Reply> {
-  const uri = await captureRef(view, { format: "png" });
-  const body = new FormData();
-  // React Native's own form part for a file on disk, which the DOM's types do not know.
-  body.append("file", { uri, name, type: "image/png" } as unknown as Blob);
-  return send(body).finally(() => releaseCapture(uri));
+  const path = await captureRef(view, { format: "png" });
+  // Android gives a URL, and iOS a bare path.
+  const uri = path.replace(/^\//, "file:///");
+  return send({ uri, name, mime: "image/png" }).finally(() => releaseCapture(path));
 }

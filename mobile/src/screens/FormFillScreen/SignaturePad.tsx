@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { messageOf } from "../../api/failure";
-import { postSignature } from "../../api/forms";
+import { uploadFile } from "../../api/media";
 import { AppText } from "../../components/AppText";
 import { BottomSheet } from "../../components/BottomSheet";
 import { Button } from "../../components/Button";
@@ -35,7 +35,7 @@ export function SignaturePad({ onSigned, onClose }: SignaturePadProps): ReactEle
   // It stays up while the person draws: removing it would move the paper under their finger.
   const [problem, setProblem] = useState<string>();
   const upload = useMutation({
-    mutationFn: (view: View) => withImageOf(view, "signature.png", postSignature),
+    mutationFn: async (view: View) => (await withImageOf(view, "signature.png", uploadFile)).key,
   });
 
   const pen = useMemo(() => {
