@@ -1,6 +1,24 @@
+import type { ErrorEvent } from "@sentry/react-native";
+
 type Sentry = typeof import("@sentry/react-native");
 
 let sentry: Promise<Sentry | null> = Promise.resolve(null);
+
+/**
+ * A report tells what kind of error it was, where in the code, on what phone and for which account.
+ * An error's own words are left out, since they may quote an answer, an address or a file's name.
+ */
+function withoutContent(event: ErrorEvent): ErrorEvent {
+  return {
+    ...event,
+    user: event.user && { id: event.user.id },
+    exception: { values: event.exception?.values?.map((error) => ({ ...error, value: "" })) },
+    message: undefined,
+    breadcrumbs: undefined,
+    request: undefined,
+    extra: undefined,
+  };
+}
 
 /** Starts Sentry if the app was built with a DSN. Nothing that goes wrong here reaches the app. */
 export function startCrashReports(): void {
@@ -10,9 +28,11 @@ export function startCrashReports(): void {
       loaded.init({
         dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
         sendDefaultPii: false,
-        // Breadcrumbs and request details hold addresses, labels and typed text.
+        // Sessions would tell Sentry of each time that someone opens the app.
+        enableAutoSessionTracking: false,
+        // A native crash does not pass through `beforeSend`, so no breadcrumb may be kept at all.
         maxBreadcrumbs: 0,
-        beforeSend: (event) => ({ ...event, request: undefined, extra: undefined }),
+        beforeSend: withoutContent,
       });
       return loaded;
     })
