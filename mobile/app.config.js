@@ -14,17 +14,26 @@ module.exports = {
     supportsTablet: true,
     // Lets an alert through a Focus mode.
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    // The share sheet's "Save Image" needs it.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: "Pictures that you save go to your photos." },
   },
   android: {
     package: id,
     // A cloud backup would copy restricted posts and drafts off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: INDIGO },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // Libraries ask for these, but the pickers and the connection check work without them.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.ACCESS_WIFI_STATE",
+    ],
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
+    "./plugins/withoutCloudBackup",
     "expo-background-task",
     ["expo-notifications", { icon: "./assets/mark.png", color: INDIGO }],
     [

@@ -5,6 +5,7 @@ import { basename, join } from "node:path";
 import { parseArgs } from "node:util";
 import { CHROMIUM } from "../e2e/support/chromium";
 import { findPostgres } from "../server/test/support/postgresCluster";
+import { checkNativeProjects } from "./check-native-projects";
 import { EXPO_ENV, MOBILE, ROOT, run } from "./project.js";
 
 // Set to `production`, it would load React's build that cannot be tested.
@@ -19,9 +20,10 @@ function inScratchFolder(work) {
   }
 }
 
-// Without bytecode, because Hermes ships no compiler for Linux on Arm.
+// Hermes's compiler refuses syntax that a phone cannot run. It is not shipped for Linux on Arm.
+const bytecode = process.platform === "linux" && process.arch !== "x64" ? "--no-bytecode" : "";
 const exportPhones = (folder) =>
-  run(`npx expo export -p ios -p android --no-bytecode --output-dir "${folder}"`, {
+  run(`npx expo export -p ios -p android ${bytecode} --output-dir "${folder}"`, {
     cwd: MOBILE,
     env: EXPO_ENV,
   });
@@ -34,7 +36,8 @@ function prebuild(folder) {
   for (const path of ["package.json", "node_modules", "mobile/node_modules"]) {
     if (existsSync(join(ROOT, path))) symlinkSync(join(ROOT, path), join(folder, path));
   }
-  return run("npx expo prebuild --no-install", { cwd: app, env: { ...EXPO_ENV, CI: "1" } });
+  const env = { ...EXPO_ENV, CI: "1" };
+  return run("npx expo prebuild --no-install", { cwd: app, env }) && checkNativeProjects(app);
 }
 
 const hasChromium = existsSync(CHROMIUM.executablePath ?? "");
