@@ -22,6 +22,7 @@ import { clearOldKeys } from "./http/writeOnce";
 import { Jobs } from "./jobs";
 import { likeRoutes } from "./likes/routes";
 import { liveRoutes } from "./live/routes";
+import { alertMailRoutes } from "./mail/routes";
 import { mediaRoutes } from "./media/routes";
 import { notificationRoutes } from "./notifications/routes";
 import { peopleRoutes } from "./people/routes";
@@ -56,6 +57,7 @@ const SUBJECTS = [
   likeRoutes,
   mediaRoutes,
   notificationRoutes,
+  alertMailRoutes,
   liveRoutes,
   publicRoutes,
   formRoutes,
@@ -106,7 +108,8 @@ export async function buildApp({
   setDefaultHeaders(app);
   guardRoutes(app);
   await limitWrites(app);
-  await app.register(compress, { globalDecompression: false });
+  // A compression stream for each reply costs a crowd far more time and memory than one call does.
+  await app.register(compress, { globalDecompression: false, syncThreshold: 64 * 1024 });
   await describeRoutes(app);
   for (const routes of SUBJECTS) app.register(routes);
   if (webDir) app.register(webAppRoutes, { webDir, sentryDsn });

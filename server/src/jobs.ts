@@ -1,5 +1,8 @@
+import { SECOND } from "@tribal-news/contract";
 import type { FastifyBaseLogger } from "fastify";
 import { forLog } from "./logging";
+
+const TIME_TO_FINISH = 3 * SECOND;
 
 interface Job {
   name: string;
@@ -14,6 +17,9 @@ export class Jobs {
   #jobs: Job[] = [];
   /** Long work looks at this between steps, so that it does not hold up a shutdown. */
   isStopping = false;
+  #clock = new AbortController();
+  /** Fires a moment into a shutdown. Work that is waiting on another machine then gives up. */
+  readonly outOfTime = this.#clock.signal;
 
   constructor(private readonly log: FastifyBaseLogger) {}
 
@@ -38,6 +44,7 @@ export class Jobs {
 
   async stop(): Promise<void> {
     this.isStopping = true;
+    setTimeout(() => this.#clock.abort(), TIME_TO_FINISH).unref();
     for (const job of this.#jobs) clearInterval(job.timer);
     await Promise.all(this.#jobs.map((job) => job.running));
   }

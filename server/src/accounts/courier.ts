@@ -25,7 +25,7 @@ export interface Courier {
 /** Mails codes, and tries again by itself for as long as a code lasts. */
 export function startCourier(app: FastifyInstance): Courier {
   const { store } = app;
-  const mailer = createMailer(app.settings);
+  const mailer = createMailer(app.settings, app.jobs.outOfTime);
   const underWay = new Set<Promise<void>>();
 
   async function letterFor(row: CodeRow): Promise<Omit<Letter, "to">> {

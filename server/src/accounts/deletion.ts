@@ -2,6 +2,7 @@ import type { Store } from "../db/store";
 import { touchFeed } from "../community/queries";
 import { forgetPerson as forgetForms } from "../forms/forgetPerson";
 import { invalid } from "../http/refusal";
+import { forgetPerson as forgetMail } from "../mail/counts";
 import { checkNotLastAdministrator } from "../people/access";
 import { setGroups } from "../people/memberships";
 import { forgetPerson as forgetRequests } from "../requests/forgetPerson";
@@ -22,7 +23,9 @@ export async function deleteAccount(store: Store, userId: string, password: stri
       const user = await loadUserRow(tx, userId);
       if (!isRight || user.passwordHash !== passwordHash) return null;
       await checkNotLastAdministrator(tx, user);
-      for (const forget of [forgetForms, forgetRequests, forgetTickets]) await forget(tx, userId);
+      for (const forget of [forgetForms, forgetMail, forgetRequests, forgetTickets]) {
+        await forget(tx, userId);
+      }
       await setGroups(tx, userId, []);
       await dropCodes(tx, email);
       // Foreign keys take the rest: sign-ins, likes and read marks go, and posts lose their author.

@@ -4,6 +4,7 @@ import { createMediaTables } from "./migrations/0002-media";
 import { createPostTables } from "./migrations/0003-posts";
 import { createNotificationTables } from "./migrations/0004-notifications";
 import { createPaperworkTables } from "./migrations/0005-paperwork";
+import { prepareForCrowds } from "./migrations/0006-crowds";
 import type { MigrationStep } from "./migrations/step";
 import type { AnyDb, Engine } from "./schema";
 
@@ -13,6 +14,7 @@ const STEPS: Record<string, MigrationStep> = {
   "0003-posts": createPostTables,
   "0004-notifications": createNotificationTables,
   "0005-paperwork": createPaperworkTables,
+  "0006-crowds": prepareForCrowds,
 };
 
 export const MIGRATIONS = Object.keys(STEPS);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { FormChanges, FormInput } from "@tribal-news/contract";
 import { ANY_ACCOUNT, audienceKeys, checkGroupsExist } from "../audience";
+import { touchFeed } from "../community/queries";
 import { announce } from "../db/changes";
 import { toFlag } from "../db/columns";
 import type { Tx } from "../db/schema";
@@ -47,5 +48,7 @@ export async function changeForm(tx: Tx, id: string, changes: FormChanges): Prom
   const before = await loadForm(tx, id);
   const form = { ...before, ...changes };
   await writeForm(tx, id, Date.parse(before.createdAt), form);
+  // Notices that lead to the form follow its audience, and are cached as the feed is.
+  await touchFeed(tx);
   announceForm(tx, id, [before, form]);
 }

@@ -19,6 +19,10 @@ export async function pack(text: string): Promise<Packed> {
   return { gzipped: await compress(text), etag };
 }
 
+/** zlib hands back a view of a larger block, all of which stays in memory. */
+export const bytesHeldBy = (packed: Packed | null): number =>
+  packed?.gzipped.buffer.byteLength ?? 0;
+
 /** For a route with `compress: false`. The caller sets `Cache-Control` and `Vary`. */
 export function sendPacked(reply: FastifyReply, type: string, packed: Packed): FastifyReply {
   const { headers } = reply.request;

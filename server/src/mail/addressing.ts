@@ -1,4 +1,3 @@
-import type { Delivery } from "@tribal-news/contract";
 import type { SelectQueryBuilder } from "kysely";
 import { EVERYONE } from "../audience";
 import type { Db, Tables, Tx } from "../db/schema";
@@ -37,10 +36,10 @@ export function nextMailingToAddress(db: Db): Promise<Tables["alertMailings"] | 
     .executeTakeFirst();
 }
 
-/** Gives the next few hundred people their letter, in place of any from an earlier round. */
-export async function addressBatch(tx: Tx): Promise<void> {
+/** Gives the next few hundred people their letter, in place of any from an earlier round. False if none lack one. */
+export async function addressBatch(tx: Tx): Promise<boolean> {
   const mailing = await nextMailingToAddress(tx);
-  if (!mailing) return;
+  if (!mailing) return false;
   const { postId, round, rank, addressedThrough } = mailing;
   const people = await addresseesOf(tx, postId)
     .select("users.id")
@@ -62,7 +61,7 @@ export async function addressBatch(tx: Tx): Promise<void> {
   const last = people[BATCH_SIZE - 1]?.id ?? null;
   await tx
     .updateTable("alertMailings")
-    .set({ addressedThrough: last })
+    .set({ addressedThrough: last, waiting: mailing.waiting + people.length })
     .where("postId", "=", postId)
     .execute();
   if (last === null) {
@@ -72,35 +71,5 @@ export async function addressBatch(tx: Tx): Promise<void> {
       .where("round", "<", round)
       .execute();
   }
-}
-
-/** The counts for an alert's latest round. Those not yet given a letter count as waiting. */
-export async function countDelivery(
-  tx: Tx,
-  postId: string,
-): Promise<Omit<Delivery, "mailDelivers">> {
-  const mailing = await tx
-    .selectFrom("alertMailings")
-    .selectAll()
-    .where("postId", "=", postId)
-    .executeTakeFirst();
-  const states = await tx
-    .selectFrom("alertLetters")
-    .where("postId", "=", postId)
-    .where("round", "=", mailing?.round ?? 0)
-    .select((eb) => ["state", eb.fn.countAll<number>().as("count")])
-    .groupBy("state")
-    .execute();
-  const counts = { waiting: 0, mailed: 0, filed: 0, failed: 0 };
-  for (const { state, count } of states) counts[state] = count;
-
-  if (typeof mailing?.addressedThrough === "string") {
-    const rest = await addresseesOf(tx, postId)
-      .select((eb) => eb.fn.countAll<number>().as("count"))
-      .where("users.id", ">", mailing.addressedThrough)
-      .executeTakeFirstOrThrow();
-    counts.waiting += rest.count;
-  }
-  const { waiting, mailed, filed, failed } = counts;
-  return { addressed: waiting + mailed + filed + failed, mailed, waiting, failed };
+  return true;
 }

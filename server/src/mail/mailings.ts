@@ -10,6 +10,10 @@ export async function queueAlertMail(tx: Tx, postId: string, severity: Severity)
     rank: SEVERITIES.indexOf(severity),
     queuedAt: Date.now(),
     addressedThrough: FROM_THE_START,
+    waiting: 0,
+    mailed: 0,
+    filed: 0,
+    failed: 0,
   };
   await tx
     .insertInto("alertMailings")

@@ -1,13 +1,12 @@
 import { deliverySchema, idParamsSchema, SECOND } from "@tribal-news/contract";
-import { notFound } from "../http/refusal";
 import type { Routes } from "../http/routes";
-import { loadPosts } from "../posts/queries";
-import { countDelivery } from "./addressing";
+import { loadPost } from "../posts/queries";
+import { countDelivery } from "./counts";
 import { Courier } from "./courier";
 import { createMailer } from "./mailer";
 
 export const alertMailRoutes: Routes = async (app) => {
-  const mailer = createMailer(app.settings);
+  const mailer = createMailer(app.settings, app.jobs.outOfTime);
   const courier = new Courier(app, mailer);
 
   app.jobs.every(5 * SECOND, "alert mail", () => courier.deliver());
@@ -22,12 +21,9 @@ export const alertMailRoutes: Routes = async (app) => {
   app.get(
     "/admin/posts/:id/delivery",
     { schema: { params: idParamsSchema, response: { 200: deliverySchema } } },
-    // In a write's turn, so that the counts are of one moment and add up.
-    ({ params }) =>
-      app.store.write(async (tx) => {
-        const [post] = await loadPosts(tx, [params.id]);
-        if (!post) throw notFound();
-        return { ...(await countDelivery(tx, post.id)), mailDelivers: mailer.delivers };
-      }),
+    async ({ params }) => {
+      const { id } = await loadPost(app.store.db, params.id);
+      return { ...(await countDelivery(app.store.db, id)), mailDelivers: mailer.delivers };
+    },
   );
 };

@@ -1,95 +1,65 @@
-import { type Page, type Role, UNREAD_WINDOW } from "@tribal-news/contract";
-import { type SelectQueryBuilder, sql } from "kysely";
-import { type Account, type Reader, readerKeys } from "../audience";
-import { PAGE_LIMIT, type Position, toPage } from "../db/paging";
-import { reusableQuery } from "../db/reusableQuery";
-import type { Db, Tables } from "../db/schema";
-import { targetVisibleTo } from "./visibility";
+import { type InboxItem, type Page, PAGE_SIZE, toIso, UNREAD_WINDOW } from "@tribal-news/contract";
+import type { FastifyRequest } from "fastify";
+import { type Reader, readerKeys } from "../audience";
+import { type Position, toPage } from "../db/paging";
+import type { Db } from "../db/schema";
+import { crowdCache } from "../http/crowdCache";
+import { anyoneLike, type Entry, ownEntriesFinder, readSharedEntries } from "./entries";
+import { loadInboxItems } from "./items";
+import { readMarksFinder } from "./readMarks";
 
-export interface Entry {
-  id: string;
-  sentAt: number;
+type Asker = Pick<FastifyRequest, "reader" | "feedVersion">;
+type InboxPage = Page<InboxItem> & { unread: number };
+
+/** What everyone with the same groups sees: the newest entries, and a page's worth as items. */
+interface Shared {
+  entries: Entry[];
+  items: InboxItem[];
 }
 
-interface Span {
-  now: number;
-  after?: number;
-  before?: number;
-  limit: number;
+const LATEST = Number.MAX_SAFE_INTEGER;
+
+async function loadShared(db: Db, anyone: Reader, before: number, now: number): Promise<Shared> {
+  const entries = await readSharedEntries(db, anyone, before, now);
+  return { entries, items: await loadInboxItems(db, anyone, entries.slice(0, PAGE_SIZE)) };
 }
 
-/** The newest that the reader may see, from each of their audiences' own short run of the index. */
-function newestFor(db: Db, reader: Reader, span: Span): SelectQueryBuilder<Tables, never, Entry> {
-  const isVisible = db
-    .selectFrom("notifications")
-    .select("notifications.id")
-    .where("notifications.id", "=", sql.ref<string>("aimed.notificationId"))
-    .where(targetVisibleTo(reader, span.now));
-  const newest = db
-    .selectFrom("notificationAudiences as aimed")
-    .select(["aimed.notificationId as id", "aimed.sentAt"])
-    .where("aimed.sentAt", ">", span.after ?? -1)
-    .where("aimed.sentAt", "<", span.before ?? Number.MAX_SAFE_INTEGER)
-    .where(isVisible, "is not", null)
-    .orderBy("aimed.sentAt", "desc")
-    .limit(span.limit);
-  return readerKeys(reader)
-    .map((key) => db.selectFrom(newest.where("aimed.audienceKey", "=", key).as("run")).selectAll())
-    .reduce((all, run) => all.union(run))
-    .orderBy("sentAt", "desc")
-    .limit(span.limit) as SelectQueryBuilder<Tables, never, Entry>;
-}
+/**
+ * Reads pages of the Inbox. After an alert everyone asks at once, so a reader costs only what is
+ * theirs alone: their own items and their read marks.
+ */
+export function inboxReader(db: Db): (asker: Asker, from: Position | null) => Promise<InboxPage> {
+  const cache = crowdCache<Shared>(db, { bytesOf: (shared) => 2 * JSON.stringify(shared).length });
+  const findOwnEntries = ownEntriesFinder(db);
+  const findMarks = readMarksFinder(db);
 
-/** A reader as a reusable query takes one: the role picks the query, and the rest are its values. */
-type Asking = { id: string; groupIds: string[]; now: number; bound: number };
-type Standing = Role | "guest";
+  return async function readPage({ reader, feedVersion }, from): Promise<InboxPage> {
+    const [anyone, before] = [anyoneLike(reader), from?.at ?? LATEST];
+    const shared = await cache(
+      `${readerKeys(anyone).join()} ${before}`,
+      (now) => loadShared(db, anyone, before, now),
+      feedVersion,
+    );
+    const span = { after: shared.entries[UNREAD_WINDOW - 1]?.sentAt ?? -1, before };
+    const own = reader ? await findOwnEntries(reader, span) : [];
+    const entries = [...shared.entries, ...own]
+      .sort((a, b) => b.sentAt - a.sentAt)
+      .slice(0, UNREAD_WINDOW);
+    const { items: listed, nextCursor } = toPage(entries, ({ id, sentAt }) => ({ at: sentAt, id }));
+    if (!reader) return { items: shared.items, nextCursor, unread: 0 };
 
-const asReader = ({ id, groupIds }: Asking, role: Standing): Reader =>
-  role === "guest" ? null : { id, groupIds, role, sessionId: "" };
-
-const asking = (reader: Reader, bound: number): [Asking, Standing] => [
-  { id: reader?.id ?? "", groupIds: reader?.groupIds ?? [], now: Date.now(), bound },
-  reader?.role ?? "guest",
-];
-
-export interface InboxReader {
-  page(reader: Reader, from: Position | null): Promise<Page<Entry>>;
-  countUnread(account: Account, readThrough: number): Promise<number>;
-}
-
-export function inboxReader(db: Db): InboxReader {
-  const page = reusableQuery(db, (who: Asking, role: Standing) =>
-    newestFor(db, asReader(who, role), { now: who.now, before: who.bound, limit: PAGE_LIMIT }),
-  );
-  const unread = reusableQuery(db, (who: Asking, role: Standing) => {
-    const span = { now: who.now, after: who.bound, limit: UNREAD_WINDOW };
-    const readAt = db
-      .selectFrom("notificationReads")
-      .select("readAt")
-      .where("userId", "=", who.id)
-      .where("notificationId", "=", sql.ref<string>("recent.id"));
-    return db
-      .selectFrom(newestFor(db, asReader(who, role), span).as("recent"))
-      .select((eb) => eb.fn.countAll<number>().as("count"))
-      .where(readAt, "is", null);
-  });
-  return {
-    async page(reader, from) {
-      const rows = await page(...asking(reader, from?.at ?? Number.MAX_SAFE_INTEGER));
-      return toPage(rows, ({ id, sentAt }) => ({ at: sentAt, id }));
-    },
-    countUnread: async (account, readThrough) =>
-      (await unread(...asking(account, readThrough)))[0]?.count ?? 0,
+    const ownListed = listed.filter((entry) => own.includes(entry));
+    const items = [...shared.items, ...(await loadInboxItems(db, reader, ownListed))];
+    const readAt = await findMarks(reader.id, entries);
+    return {
+      items: listed.flatMap((entry) => {
+        const item = items.find(({ id }) => id === entry.id);
+        return item ? { ...item, readAt: toIso(readAt(entry)) } : [];
+      }),
+      nextCursor,
+      unread: from
+        ? (await readPage({ reader, feedVersion }, null)).unread
+        : entries.filter((entry) => readAt(entry) === null).length,
+    };
   };
-}
-
-export function findEntry(db: Db, reader: Reader, id: string): Promise<Entry | undefined> {
-  return db
-    .selectFrom("notifications")
-    .innerJoin("notificationAudiences as aimed", "aimed.notificationId", "notifications.id")
-    .select(["notifications.id", "notifications.sentAt"])
-    .where("notifications.id", "=", id)
-    .where("aimed.audienceKey", "in", readerKeys(reader))
-    .where(targetVisibleTo(reader, Date.now()))
-    .executeTakeFirst();
 }

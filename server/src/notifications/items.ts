@@ -8,9 +8,9 @@ import {
   type Post,
   toIso,
 } from "@tribal-news/contract";
-import { groupIdsOf } from "../audience";
+import { groupIdsOf, type Reader } from "../audience";
 import type { Db } from "../db/schema";
-import { loadPosts } from "../posts/queries";
+import { loadVisiblePosts } from "../posts/queries";
 
 const EXCERPT_LENGTH = 160;
 
@@ -39,10 +39,15 @@ function postWords(post: Post): Words {
 }
 
 /**
- * Inbox items, newest first, the same for every reader. A post's own are worded from the post as it
- * is now, so that nothing which was edited out, or was meant for an earlier audience, lives on here.
+ * Inbox items, newest first, with no read marks. A post's own are worded from the post as it is now,
+ * so that nothing which was edited out, or was meant for an earlier audience, lives on here.
  */
-export async function loadInboxItems(db: Db, ids: string[]): Promise<InboxItem[]> {
+export async function loadInboxItems(
+  db: Db,
+  reader: Reader,
+  entries: { id: string }[],
+): Promise<InboxItem[]> {
+  const ids = entries.map(({ id }) => id);
   if (ids.length === 0) return [];
   const rows = await db
     .selectFrom("notifications")
@@ -66,13 +71,15 @@ export async function loadInboxItems(db: Db, ids: string[]): Promise<InboxItem[]
     .where("notificationId", "in", ids)
     .execute();
   const postIds = rows.flatMap((row) => (row.mirrorsPost && row.targetId) || []);
-  const posts = await loadPosts(db, [...new Set(postIds)]);
+  // The audience rule is applied again here, in case a post was changed since its entry was read.
+  const posts = await loadVisiblePosts(db, reader, [...new Set(postIds)]);
 
-  return rows.map((row) => {
+  return rows.flatMap((row) => {
     const { id, topic, title, body, targetType, targetId, userId } = row;
     const keys = aims.filter((aim) => aim.notificationId === id).map((aim) => aim.audienceKey);
     const audienceGroupIds = userId ? [] : groupIdsOf(keys);
     const post = row.mirrorsPost ? posts.find((each) => each.id === targetId) : undefined;
+    if (row.mirrorsPost && !post) return [];
     const words = post?.alert
       ? alertWords(post.title, post.alert, row.alertUpdateId, row.latestId === id)
       : post && postWords(post);

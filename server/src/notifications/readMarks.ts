@@ -1,52 +1,48 @@
 import { reusableQuery } from "../db/reusableQuery";
 import type { Db, Tx } from "../db/schema";
-import type { Entry } from "./inbox";
+import type { Entry } from "./entries";
 
-export interface ReadMarks {
-  /** Everything sent up to this instant is read. */
-  readThrough: number;
-  readAt(entry: Entry): number | null;
-}
+/** When the person read an entry, or null if they have not. */
+type ReadAt = (entry: Entry) => number | null;
 
-/** Finds what one person has read, of `entries`. Whatever came before they registered counts as read. */
-export function readMarksFinder(
-  db: Db,
-): (userId: string, entries: { id: string }[]) => Promise<ReadMarks> {
-  const find = reusableQuery(db, ({ userId, ids }: { userId: string; ids: string[] }) =>
+/** Finds what one person has read of `entries`, newest first. All before they registered is read. */
+export function readMarksFinder(db: Db): (userId: string, entries: Entry[]) => Promise<ReadAt> {
+  const find = reusableQuery(db, (asked: { userId: string; oldest: number; newest: number }) =>
     db
       .selectFrom("users")
       .leftJoin("inboxMarks", "inboxMarks.userId", "users.id")
       .leftJoin("notificationReads as reads", (join) =>
-        join.onRef("reads.userId", "=", "users.id").on("reads.notificationId", "in", ["", ...ids]),
+        join
+          .onRef("reads.userId", "=", "users.id")
+          .on("reads.sentAt", ">=", asked.oldest)
+          .on("reads.sentAt", "<=", asked.newest),
       )
       .select([
         "users.createdAt",
         "inboxMarks.readThrough",
         "inboxMarks.readAt as allReadAt",
-        "reads.notificationId",
+        "reads.sentAt",
         "reads.readAt",
       ])
-      .where("users.id", "=", userId),
+      .where("users.id", "=", asked.userId),
   );
 
   return async (userId, entries) => {
-    const rows = await find({ userId, ids: entries.map(({ id }) => id) }, "");
+    const [newest, oldest] = [entries[0]?.sentAt ?? 0, entries.at(-1)?.sentAt ?? 0];
+    const rows = await find({ userId, oldest, newest }, "");
     const { createdAt = 0, readThrough, allReadAt = null } = rows[0] ?? {};
-    const singly = new Map(rows.map((row) => [row.notificationId, row.readAt]));
-    return {
-      readThrough: Math.max(createdAt - 1, readThrough ?? 0),
-      readAt({ id, sentAt }) {
-        if (sentAt < createdAt) return createdAt;
-        return singly.get(id) ?? (sentAt <= (readThrough ?? 0) ? allReadAt : null);
-      },
+    const singly = new Map(rows.map((row) => [row.sentAt, row.readAt]));
+    return ({ sentAt }) => {
+      if (sentAt < createdAt) return createdAt;
+      return singly.get(sentAt) ?? (sentAt <= (readThrough ?? 0) ? allReadAt : null);
     };
   };
 }
 
-export async function markRead(tx: Tx, userId: string, notificationId: string): Promise<void> {
+export async function markRead(tx: Tx, userId: string, { id, sentAt }: Entry): Promise<void> {
   await tx
     .insertInto("notificationReads")
-    .values({ userId, notificationId, readAt: Date.now() })
+    .values({ userId, notificationId: id, sentAt, readAt: Date.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

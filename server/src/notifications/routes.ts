@@ -9,55 +9,39 @@ import {
   readAllInputSchema,
   toIso,
 } from "@tribal-news/contract";
+import type { Reader } from "../audience";
 import { readCursor } from "../db/paging";
 import type { Db } from "../db/schema";
 import { accountOf } from "../http/access";
-import { crowdCache } from "../http/crowdCache";
 import { notFound } from "../http/refusal";
 import type { Routes } from "../http/routes";
 import { writeOnce } from "../http/writeOnce";
-import { alertMailRoutes } from "../mail/routes";
-import { findEntry, inboxReader } from "./inbox";
+import { findEntry } from "./entries";
+import { inboxReader } from "./inbox";
 import { loadInboxItems } from "./items";
 import { sendNotice } from "./notices";
-import { markRead, markReadThrough, type ReadMarks, readMarksFinder } from "./readMarks";
+import { markRead, markReadThrough, readMarksFinder } from "./readMarks";
 
-async function loadItem(db: Db, id: string): Promise<InboxItem> {
-  const [item] = await loadInboxItems(db, [id]);
+async function loadItem(db: Db, reader: Reader, id: string): Promise<InboxItem> {
+  const [item] = await loadInboxItems(db, reader, [{ id }]);
   if (!item) throw notFound();
   return item;
 }
 
-const marked = (item: InboxItem, marks: ReadMarks): InboxItem => ({
-  ...item,
-  readAt: toIso(marks.readAt({ id: item.id, sentAt: Date.parse(item.sentAt) })),
-});
-
 export const notificationRoutes: Routes = async (app) => {
   const { db } = app.store;
-  const sharedItems = crowdCache<InboxItem[]>(db);
-  const inbox = inboxReader(db);
+  const readInbox = inboxReader(db);
   const findMarks = readMarksFinder(db);
-  await app.register(alertMailRoutes);
 
   app.get(
     "/notifications",
     {
       config: { access: "reader" },
       schema: { querystring: pageQuerySchema, response: { 200: inboxPageSchema } },
+      // Items are built field by field, and checking them again would cost a crowd more than the queries.
+      serializerCompiler: () => JSON.stringify,
     },
-    async ({ reader, query, feedVersion }) => {
-      const page = await inbox.page(reader, readCursor(query.cursor));
-      const ids = page.items.map(({ id }) => id);
-      const items = await sharedItems(ids.join(), () => loadInboxItems(db, ids), feedVersion);
-      if (!reader) return { ...page, items, unread: 0 };
-      const marks = await findMarks(reader.id, page.items);
-      return {
-        ...page,
-        items: items.map((item) => marked(item, marks)),
-        unread: await inbox.countUnread(reader, marks.readThrough),
-      };
-    },
+    (request) => readInbox(request, readCursor(request.query.cursor)),
   );
 
   app.post(
@@ -65,12 +49,14 @@ export const notificationRoutes: Routes = async (app) => {
     { schema: { params: idParamsSchema, response: { 200: inboxItemSchema } } },
     async (request) => {
       const account = accountOf(request);
-      const item = await app.store.write(async (tx) => {
-        if (!(await findEntry(tx, account, request.params.id))) throw notFound();
-        await markRead(tx, account.id, request.params.id);
-        return loadItem(tx, request.params.id);
+      const { entry, item } = await app.store.write(async (tx) => {
+        const found = await findEntry(tx, account, request.params.id);
+        if (!found) throw notFound();
+        await markRead(tx, account.id, found);
+        return { entry: found, item: await loadItem(tx, account, found.id) };
       });
-      return marked(item, await findMarks(account.id, [item]));
+      const readAt = await findMarks(account.id, [entry]);
+      return { ...item, readAt: toIso(readAt(entry)) };
     },
   );
 
@@ -79,12 +65,12 @@ export const notificationRoutes: Routes = async (app) => {
     { schema: { body: readAllInputSchema, response: { 200: doneSchema } } },
     async (request) => {
       const account = accountOf(request);
-      const { throughId } = request.body;
-      const newest = throughId
-        ? await findEntry(db, account, throughId)
-        : (await inbox.page(account, null)).items[0];
-      if (newest) await app.store.write((tx) => markReadThrough(tx, account.id, newest.sentAt));
-      else if (throughId) throw notFound();
+      const throughId = request.body.throughId ?? (await readInbox(request, null)).items[0]?.id;
+      if (throughId) {
+        const newest = await findEntry(db, account, throughId);
+        if (!newest) throw notFound();
+        await app.store.write((tx) => markReadThrough(tx, account.id, newest.sentAt));
+      }
       return { ok: true } as const;
     },
   );
@@ -92,6 +78,9 @@ export const notificationRoutes: Routes = async (app) => {
   app.post(
     "/admin/notifications",
     { schema: { body: noticeInputSchema, response: { 200: inboxItemSchema } } },
-    (request) => writeOnce(request, async (tx) => loadItem(tx, await sendNotice(tx, request.body))),
+    (request) =>
+      writeOnce(request, async (tx) =>
+        loadItem(tx, request.reader, await sendNotice(tx, request.body)),
+      ),
   );
 };

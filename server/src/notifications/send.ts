@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Post, TargetType, Topic } from "@tribal-news/contract";
 import type { Insertable } from "kysely";
 import { ANY_ACCOUNT, audienceKeys, EVERYONE } from "../audience";
+import { touchFeed } from "../community/queries";
 import { announce } from "../db/changes";
 import type { Tables, Tx } from "../db/schema";
 import { queueAlertMail } from "../mail/mailings";
@@ -54,6 +55,8 @@ export async function sendNotification(
     { topic, title, body, userId, mirrorsPost: 0, targetType: target?.type, targetId: target?.id },
     audience,
   );
+  // The part of the Inbox that readers share is cached as the feed is.
+  if (!userId) await touchFeed(tx);
   // Some of the audience may be outside the target's, and so may not learn that this item exists.
   announce(tx, { type: "notification", id: target && !userId ? null : id, audience });
   return id;

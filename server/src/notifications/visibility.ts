@@ -1,6 +1,10 @@
+import type { TargetType } from "@tribal-news/contract";
 import { type Expression, expressionBuilder, type SqlBool } from "kysely";
 import { postVisibleTo, type Reader, readerKeys } from "../audience";
 import type { Tables } from "../db/schema";
+
+/** Who may open these depends on the person, and not on groups alone. */
+export const PERSONAL_TARGETS: TargetType[] = ["request", "ticket"];
 
 /**
  * For `.where()` on `notifications`: its target, if it has one, is something that the reader may

@@ -3,13 +3,14 @@ import {
   idParamsSchema,
   idSchema,
   pageQuerySchema,
+  SECOND,
   z,
 } from "@tribal-news/contract";
 import type { FastifyReply } from "fastify";
 import { loadCommunity } from "../community/queries";
 import { buildFeedPage } from "../feed/page";
 import { crowdCache } from "../http/crowdCache";
-import { pack, type Packed, sendPacked } from "../http/packed";
+import { bytesHeldBy, pack, type Packed, sendPacked } from "../http/packed";
 import { notFound } from "../http/refusal";
 import type { Routes } from "../http/routes";
 import { findVisiblePost } from "../posts/queries";
@@ -40,7 +41,7 @@ type Make = (community: Community) => Promise<string | null>;
 
 export const publicRoutes: Routes = async (app) => {
   const { db } = app.store;
-  const shared = crowdCache<Packed | null>(db);
+  const shared = crowdCache<Packed | null>(db, { bytesOf: bytesHeldBy, maxAge: SECOND });
   const community = async (): Promise<Community> => ({
     ...(await loadCommunity(db)),
     publicUrl: app.publicUrl(),

@@ -24,11 +24,15 @@ export interface NotificationTables {
   };
   /** `sentAt` is repeated here so that one index gives an audience its newest items. */
   notificationAudiences: { notificationId: string; audienceKey: string; sentAt: Millis };
-  notificationReads: { userId: string; notificationId: string; readAt: Millis };
+  /** `sentAt` is repeated here too, so that the marks for a page are one short run of an index. */
+  notificationReads: { userId: string; notificationId: string; sentAt: Millis; readAt: Millis };
   /** "Mark all read": everything sent up to `readThrough`. */
   inboxMarks: { userId: string; readThrough: Millis; readAt: Millis };
-  /** One for each alert. `round` rises with each update, which overtakes the letters before it. */
-  alertMailings: {
+  /**
+   * One for each alert. `round` rises with each update, which overtakes the letters before it. A
+   * column for each state counts the present round's letters.
+   */
+  alertMailings: Record<LetterState, number> & {
     postId: string;
     round: number;
     /** The severity's place in `SEVERITIES`; lower goes first. */
