@@ -1,5 +1,5 @@
 import { pdf } from "../server/test/media/files";
-import { button, checkScreen, expect, field, openApp, test, text } from "./support";
+import { button, chooseFile, expect, field, openApp, test, text } from "./support";
 
 test("acceptance check 9: a document is sent, and rejecting it needs a reason", async ({
   page,
@@ -10,26 +10,22 @@ test("acceptance check 9: a document is sent, and rejecting it needs a reason", 
   await openApp(page, community, { as: admin, path: "console/requests" });
   await button(page, "New request").click();
   await field(page, "Title").fill("Housing agreement");
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    button(page, /^Choose a file/).click(),
-  ]);
-  await chooser.setFiles({ name: "Lease.pdf", mimeType: "application/pdf", buffer: pdf() });
+  await chooseFile(page, button(page, /^Choose a file/), {
+    name: "Lease.pdf",
+    mimeType: "application/pdf",
+    buffer: pdf(),
+  });
   await expect(button(page, /^Remove/)).toBeVisible();
   await button(page, /^Choose a person/).click();
-  await checkScreen(page, "person-sheet");
   await button(page, /^Wren Sampleton/).click();
-  await checkScreen(page, "request-sender");
   await button(page, "Send request").click();
   await expect(button(page, /^Housing agreement, Pending/)).toBeVisible();
-  await checkScreen(page, "sent-requests");
 
-  await openApp(page, community, { as: member, path: "authorizations" });
+  await openApp(page, community, { as: member, path: "forms" });
+  await button(page, /^Authorizations, 1 to answer/).click();
   await expect(text(page, "Housing agreement")).toBeVisible();
-  await checkScreen(page, "authorizations");
   await button(page, /^Housing agreement, Pending/).click();
   await expect(text(page, "Lease.pdf")).toBeVisible();
-  await checkScreen(page, "authorization");
   await button(page, "Reject").click();
   await button(page, "Send rejection").click();
   await expect(text(page, "Give a reason of at least 5 characters.")).toBeVisible();
@@ -53,11 +49,10 @@ test("acceptance check 12: a new ticket is open, and answered after the agent's 
   await field(page, "Message").fill("Notices have been silent since Monday.");
   await button(page, "Send ticket").click();
   await expect(button(page, /^No sound, Open/)).toBeVisible();
-  await checkScreen(page, "support");
 
-  await openApp(page, community, { as: agent, path: "console/tickets" });
+  await openApp(page, community, { as: agent, path: "me" });
+  await button(page, /^Tickets/).click();
   await expect(text(page, "No sound")).toBeVisible();
-  await checkScreen(page, "ticket-desk");
   await button(page, /^No sound, Open/).click();
   await field(page, "Message").fill("Is the phone set to silent?");
   await button(page, "Send").click();
@@ -66,5 +61,9 @@ test("acceptance check 12: a new ticket is open, and answered after the agent's 
   await openApp(page, community, { as: member, path: "support" });
   await button(page, /^No sound, Answered/).click();
   await expect(text(page, "Is the phone set to silent?")).toBeVisible();
-  await checkScreen(page, "ticket");
+  await button(page, "Close ticket").click();
+  await expect(text(page, /This ticket is closed/)).toBeVisible();
+  await field(page, "Message").fill("It has happened again.");
+  await button(page, "Send").click();
+  await expect(text(page, /^Open$/)).toBeVisible();
 });

@@ -40,9 +40,13 @@ async function photograph(page, name) {
     return Math.max(0, ...scrollers.map((node) => node.scrollHeight - node.clientHeight));
   });
   if (unseen === 0) return;
+  const scrolled = await page.evaluateHandle(() =>
+    [...document.querySelectorAll("div")].map((node) => [node, node.scrollTop]),
+  );
   await page.setViewportSize({ ...size, height: Math.min(size.height + unseen, TALLEST_PICTURE) });
   await page.screenshot({ path: `${stem}-whole.png` });
   await page.setViewportSize(size);
+  await scrolled.evaluate((places) => places.forEach(([node, top]) => (node.scrollTop = top)));
 }
 
 /**

@@ -51,7 +51,7 @@ test("someone whose phone closed the app while they read the mail can still ente
   await reopenApp();
   await press("Create an account");
   await press("I already have a code");
-  await sees(/that you registered with/);
+  await sees(/that you chose/);
   await type("E-mail", email);
   await type("Password", PASSWORD);
   await type("Six-digit code", await mailedCode(standIn));

@@ -35,6 +35,10 @@
       #root {
         display: flex;
       }
+      /* Grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* Two tones, so that the ring shows on white and on indigo. */
       :focus-visible {
         outline: 3px solid #1f2937 !important;

@@ -28,7 +28,7 @@ test("acceptance check 6: a half-filled form is under Drafts after the app is ki
 
   await openTab("Forms");
   await press("Drafts", "tab");
-  await press(/^Jacket order, Draft, On this phone only/);
+  await press(/^Jacket order, Draft, On this device only/);
   expect(await screen.findByDisplayValue("Wren")).toBeOnTheScreen();
   await press("Submit");
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();

@@ -44,7 +44,7 @@ test("acceptance check 7: the pad opens, and nothing is submitted until Accept",
   await press("Clear");
   await draw([5, 5], [5, 5], [6, 6]);
   await press("Accept");
-  expect(await screen.findByText(/Sign in the box first/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Draw your signature first/)).toBeOnTheScreen();
   expect((await onServer()).submission).toBeNull();
 
   await draw(...signature);

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   type ComponentType,
   Fragment,
@@ -7,11 +8,11 @@ import {
   useEffect,
   useState,
 } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { regainFocus } from "../device/focus";
 import { NEVER_FOCUSED } from "../device/keys";
-import { useReducedMotion } from "../hooks/useReducedMotion";
+import { ModalLayer } from "../device/ModalLayer";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { hasLargeText, space } from "../styles/tokens";
@@ -32,8 +33,7 @@ export interface BottomSheetProps {
   children?: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
-export function BottomSheet({
+function OpenSheet({
   title,
   onClose,
   footer,
@@ -44,6 +44,16 @@ export function BottomSheet({
   useEffect(() => carryToastOver, []);
   useEffect(() => regainFocus, []);
   const [footerHeight, setFooterHeight] = useState(0);
+  const header = (
+    <View style={[shared.row, styles.header]}>
+      <AppText level={2} variant="heading" style={shared.fill}>
+        {title}
+      </AppText>
+      <RoundButton onLight icon="times" label={strings.common.close} onPress={onClose} />
+    </View>
+  );
+  // A tap beside the keyboard is meant for the keyboard, and must not lose what was typed.
+  const tapOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   const buttons = footer && (
     <View
       style={styles.footer}
@@ -53,14 +63,7 @@ export function BottomSheet({
     </View>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      animationType={useReducedMotion() ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
+    <ModalLayer transparent label={title} onClose={onClose}>
       <Root>
         <KeyboardAvoidingView
           behavior="padding"
@@ -71,17 +74,13 @@ export function BottomSheet({
           <Pressable
             aria-hidden
             {...NEVER_FOCUSED}
-            onPress={onClose}
+            onPress={tapOutside}
             style={StyleSheet.absoluteFill}
           />
           <View style={[shared.column, styles.sheet, { paddingBottom: bottom }]}>
-            <View style={[shared.row, styles.header]}>
-              <AppText level={2} variant="heading" style={shared.fill}>
-                {title}
-              </AppText>
-              <RoundButton onLight icon="times" label={strings.common.close} onPress={onClose} />
-            </View>
+            {!hasLargeText && header}
             <ScrollPage>
+              {hasLargeText && header}
               <View style={styles.content}>{children}</View>
               {hasLargeText && buttons}
             </ScrollPage>
@@ -91,6 +90,11 @@ export function BottomSheet({
       </Root>
       {/* A modal covers the app's own toasts. */}
       <ToastHost clearance={footerHeight} />
-    </Modal>
+    </ModalLayer>
   );
+}
+
+/** Open for as long as it is rendered. It steps aside while an alert or a link covers its screen. */
+export function BottomSheet(props: BottomSheetProps): ReactElement | null {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }

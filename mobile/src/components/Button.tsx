@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from "react-native";
-import { colours, type Tone } from "../styles/tokens";
+import { colours, hasLargeText, type Tone } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { styles } from "./Button.styles";
 import { Icon, type IconName } from "./Icon";
@@ -44,7 +44,8 @@ export function Button(props: ButtonProps): ReactElement {
           <ActivityIndicator color={colours[tone]} />
         </View>
       ) : (
-        icon && <Icon name={icon} size={16} tone={tone} outline={props.outlineIcon} />
+        icon &&
+        !hasLargeText && <Icon name={icon} size={16} tone={tone} outline={props.outlineIcon} />
       )}
       <AppText variant="strong" tone={tone} style={styles.label}>
         {label}

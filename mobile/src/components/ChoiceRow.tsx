@@ -2,6 +2,7 @@ import { type ReactElement, useId } from "react";
 import { View } from "react-native";
 import { describedByProps } from "../device/keys";
 import { shared } from "../styles/shared";
+import { hasLargeText } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { styles } from "./ChoiceRow.styles";
 import { Icon, type IconName } from "./Icon";
@@ -28,6 +29,8 @@ const MARKS: Record<ChoiceRole, [off: IconName, on: IconName]> = {
   switch: ["toggle-off", "toggle-on"],
 };
 
+const MARK_SIZE = hasLargeText ? 28 : 22;
+
 export function ChoiceRow({
   role,
   label,
@@ -52,7 +55,7 @@ export function ChoiceRow({
       <Icon
         name={MARKS[role][isOn ? 1 : 0]}
         outline={!isOn && !isSwitch}
-        size={isSwitch ? 32 : 22}
+        size={isSwitch ? 32 : MARK_SIZE}
         tone={isOn && !disabled ? "brand" : "secondary"}
       />
       <View style={shared.fill}>

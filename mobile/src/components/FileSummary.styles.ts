@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { radii, space, tintOf } from "../styles/tokens";
+import { colours, radii, space } from "../styles/tokens";
 
 export const styles = StyleSheet.create({
-  tile: { padding: space.md, borderRadius: radii.control, backgroundColor: tintOf("caution") },
+  tile: { padding: space.md, borderRadius: radii.control, backgroundColor: colours.cautionGround },
 });

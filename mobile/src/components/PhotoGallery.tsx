@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { strings } from "../i18n/en";
@@ -13,6 +14,7 @@ const WIDEST_SHAPE = 3;
 /** The first photo large and the rest two to a row. Each opens full screen. */
 export function PhotoGallery({ pictures }: { pictures: Pictured[] }): ReactElement | null {
   const [opened, setOpened] = useState<number | null>(null);
+  const isInFront = useIsFocused();
   if (pictures.length === 0) return null;
   return (
     <View style={styles.grid}>
@@ -42,7 +44,7 @@ export function PhotoGallery({ pictures }: { pictures: Pictured[] }): ReactEleme
           </Touchable>
         );
       })}
-      {opened !== null && (
+      {opened !== null && isInFront && (
         <PhotoViewer pictures={pictures} first={opened} onClose={() => setOpened(null)} />
       )}
     </View>

@@ -1,10 +1,13 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
-import { Animated, Modal, ScrollView, View } from "react-native";
+import { type ReactElement, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useReducedMotion } from "../hooks/useReducedMotion";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { ModalLayer } from "../device/ModalLayer";
+import { Zoomable } from "../device/Zoomable";
+import type { ZoomControl } from "../device/Zoomable.types";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
-import { createZoom, type Size } from "../utils/zoom";
+import type { Size } from "../utils/zoom";
 import { AppText } from "./AppText";
 import { Photo, type Pictured } from "./Photo";
 import { styles } from "./PhotoViewer.styles";
@@ -27,29 +30,27 @@ function fitted({ width, height }: Partial<Size>, stage: Size): Size {
 /** Photos on the full screen. Zooming and turning the page have buttons as well as gestures. */
 export function PhotoViewer({ pictures, first, onClose }: PhotoViewerProps): ReactElement {
   const { media, common } = strings;
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [position, setPosition] = useState(first);
   const [stage, setStage] = useState<Size>({ width: 0, height: 0 });
   const count = pictures.length;
   const index = position % count;
   const picture = pictures[index]!;
-  const turn = useCallback(
-    (step: number) => setPosition((at) => (at + step + count) % count),
-    [count],
-  );
-  const size = useMemo(() => fitted(picture, stage), [picture, stage]);
-  const zoom = useMemo(() => createZoom(size, stage, turn), [size, stage, turn]);
+  const turn = (step: number): void => setPosition((at) => (at + step + count) % count);
+  const photo = fitted(picture, stage);
+  const zoom = useRef<ZoomControl>(null);
   const title = media.photoNumber(index + 1, count);
+  useAnnouncement(title);
 
   return (
-    <Modal
-      statusBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? "none" : "fade"}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.room, { paddingTop: top, paddingBottom: bottom }]}>
+    <ModalLayer label={title} onClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.room,
+          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
         <View style={[shared.row, styles.bar]}>
           <AppText
             level={2}
@@ -62,19 +63,15 @@ export function PhotoViewer({ pictures, first, onClose }: PhotoViewerProps): Rea
           </AppText>
           <RoundButton icon="times" label={common.close} onPress={onClose} />
         </View>
-        <View
-          {...zoom.handlers}
-          onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-          style={styles.stage}
-        >
-          <Animated.View style={[styles.photo, { transform: zoom.transform }]}>
+        <View onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={shared.fill}>
+          <Zoomable key={index} ref={zoom} framing={{ photo, stage }} onSwipe={turn}>
             <Photo
               picture={picture}
               width={1920}
               fit="contain"
-              style={{ width: size.width, height: size.height }}
+              style={{ width: photo.width, height: photo.height }}
             />
-          </Animated.View>
+          </Zoomable>
         </View>
         {picture.alt ? (
           <ScrollView tabIndex={0} style={styles.caption}>
@@ -90,14 +87,18 @@ export function PhotoViewer({ pictures, first, onClose }: PhotoViewerProps): Rea
           <RoundButton
             icon="search-minus"
             label={media.zoomOut}
-            onPress={() => zoom.by(1 / ZOOM_STEP)}
+            onPress={() => zoom.current?.by(1 / ZOOM_STEP)}
           />
-          <RoundButton icon="search-plus" label={media.zoomIn} onPress={() => zoom.by(ZOOM_STEP)} />
+          <RoundButton
+            icon="search-plus"
+            label={media.zoomIn}
+            onPress={() => zoom.current?.by(ZOOM_STEP)}
+          />
           {count > 1 && (
             <RoundButton icon="chevron-right" label={media.nextPhoto} onPress={() => turn(1)} />
           )}
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }

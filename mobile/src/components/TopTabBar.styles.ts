@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colours, space } from "../styles/tokens";
+import { colours, hasLargeText, space } from "../styles/tokens";
 
 export const styles = StyleSheet.create({
   band: { backgroundColor: colours.surface },
@@ -10,7 +10,8 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: space.md,
     borderBottomWidth: 3,
-    borderColor: colours.clear,
+    // Large text wraps the tabs, and then only their rules tell them apart.
+    borderColor: hasLargeText ? colours.hairline : colours.clear,
   },
   chosen: { borderColor: colours.brand },
 });

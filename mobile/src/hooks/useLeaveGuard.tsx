@@ -1,9 +1,10 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
+import { AppText } from "../components/AppText";
 import { ConfirmSheet } from "../components/ConfirmSheet";
 import { strings } from "../i18n/en";
 
-const words = strings.forms.builder;
+const words = strings.common;
 
 interface LeaveGuard {
   sheet: ReactElement | null;
@@ -26,7 +27,9 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
         confirmLabel={words.leave}
         onConfirm={() => dispatch(held)}
         onClose={() => setHeld(null)}
-      />
+      >
+        <AppText>{words.leaveNote}</AppText>
+      </ConfirmSheet>
     ),
     leave(go) {
       isFree.current = true;

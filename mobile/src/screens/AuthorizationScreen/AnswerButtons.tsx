@@ -1,5 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type RequestAnswer, requestAnswerSchema } from "@tribal-news/contract";
+import {
+  type DocumentRequest,
+  type RequestAnswer,
+  requestAnswerSchema,
+} from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { answerRequest } from "../../api/requests";
@@ -19,13 +23,13 @@ type Verdict = RequestAnswer["status"];
 const EXPLANATIONS = { authorized: null, rejected: "reason", corrected: "correctionText" } as const;
 
 /** The form outlives its sheet, so going back to the document keeps what was typed. */
-export function AnswerButtons({ requestId }: { requestId: string }): ReactElement {
+export function AnswerButtons({ request }: { request: DocumentRequest }): ReactElement {
   const [verdict, setVerdict] = useState<Verdict | null>(null);
   const form = useForm({
     resolver: zodResolver(requestAnswerSchema),
     defaultValues: { reason: "", correctionText: "" },
   });
-  const submit = useSubmit(form, (answer, key) => answerRequest(requestId, answer, key));
+  const submit = useSubmit(form, (answer, key) => answerRequest(request.id, answer, key));
   const { isSubmitting } = form.formState;
   const explanation = verdict && EXPLANATIONS[verdict];
 
@@ -56,7 +60,7 @@ export function AnswerButtons({ requestId }: { requestId: string }): ReactElemen
           onConfirm={submit}
           onClose={() => setVerdict(null)}
         >
-          <AppText>{words.finalNote}</AppText>
+          <AppText>{words.finalNote(request.title)}</AppText>
           {explanation && (
             <Bound control={form.control} name={explanation}>
               {(field) => <TextField multiline label={words[explanation]} {...field} />}

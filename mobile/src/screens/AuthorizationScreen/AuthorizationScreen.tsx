@@ -54,7 +54,7 @@ export function AuthorizationScreen({ route }: ScreenProps<"Authorization">): Re
   return (
     <Screen
       title={words.one}
-      footer={canAnswer && <AnswerButtons key={request.id} requestId={request.id} />}
+      footer={canAnswer && <AnswerButtons key={request.id} request={request} />}
     >
       <View style={shared.tightStack}>
         <PillRow pills={requestPills(request)} />
@@ -65,7 +65,7 @@ export function AuthorizationScreen({ route }: ScreenProps<"Authorization">): Re
           {words.from(request.senderName ?? deletedAccount, formatMoment(request.createdAt, clock))}
         </AppText>
       </View>
-      {!canAnswer && <Outcome request={request} />}
+      {canAnswer ? <AppText>{words.howToAnswer}</AppText> : <Outcome request={request} />}
       <AttachmentView mediaKey={request.documentKey} label={words.document} />
     </Screen>
   );

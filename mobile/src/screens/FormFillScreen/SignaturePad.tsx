@@ -70,7 +70,8 @@ export function SignaturePad({ onSigned, onClose }: SignaturePadProps): ReactEle
       name === null ? drawingProblem : personNameSchema.safeParse(name).error?.issues[0]?.message;
     setProblem(found);
     // Given to `mutate`, the callback is dropped if the pad is closed before the upload ends.
-    if (!found && paper.current) upload.mutate(paper.current, { onSuccess: onSigned });
+    if (!found && paper.current && !upload.isPending)
+      upload.mutate(paper.current, { onSuccess: onSigned });
   }
 
   const footer = (
@@ -119,7 +120,9 @@ export function SignaturePad({ onSigned, onClose }: SignaturePadProps): ReactEle
         <>
           <TextField
             label={words.name}
+            autoFocus
             autoComplete="name"
+            onSubmitEditing={accept}
             value={name}
             onChange={setName}
             error={error}

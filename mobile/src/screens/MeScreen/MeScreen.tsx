@@ -25,12 +25,20 @@ export function MeScreen(): ReactElement | null {
   return (
     <Screen title={strings.common.tabs.Me}>
       <ProfileCard user={user} onEdit={() => setSheet({ kind: "name" })} />
-      {(user.role === "admin" || user.role === "support") && (
+      {user.role === "admin" && (
         <LinkCard
           icon="th-large"
           title={words.console}
           detail={words.consoleDetail}
           onPress={() => navigator.navigate("Console")}
+        />
+      )}
+      {user.role === "support" && (
+        <LinkCard
+          icon="inbox"
+          title={strings.support.tickets.desk}
+          detail={words.deskDetail}
+          onPress={() => navigator.navigate("TicketDesk")}
         />
       )}
       <LinkCard

@@ -11,6 +11,7 @@ import { NationFields } from "../../components/NationFields";
 import { Notice } from "../../components/Notice";
 import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
 import { showToast } from "../../utils/toast";
@@ -25,8 +26,10 @@ function NationForm({ community }: { community: Community }): ReactElement {
     values: { name, timeZone, phone, logoKey },
     resetOptions: { keepDirtyValues: true },
   });
+  const guard = useLeaveGuard(form.formState.isDirty);
   const submit = useSubmit(form, async (nation) => {
     await saveNation(nation);
+    form.reset(nation, { keepDirtyValues: false });
     showToast(strings.common.saved);
   });
   return (
@@ -47,6 +50,7 @@ function NationForm({ community }: { community: Community }): ReactElement {
           <FileField label={words.logo} accepts="image" {...field} value={field.value ?? null} />
         )}
       </Bound>
+      {guard.sheet}
     </Screen>
   );
 }

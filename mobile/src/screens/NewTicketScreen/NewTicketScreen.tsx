@@ -12,6 +12,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
+import { showToast } from "../../utils/toast";
 
 const words = strings.support.tickets;
 
@@ -24,6 +25,7 @@ export function NewTicketScreen({ navigation }: ScreenProps<"NewTicket">): React
   const guard = useLeaveGuard(formState.isDirty);
   const send = useSubmit(form, async (input, key) => {
     await createTicket(input, key);
+    showToast(words.created);
     guard.leave(() => navigation.popTo("Support"));
   });
   return (
@@ -44,7 +46,7 @@ export function NewTicketScreen({ navigation }: ScreenProps<"NewTicket">): React
             value={field.value ?? null}
             accepts="image"
             label={words.screenshot}
-            hint={words.optional}
+            hint={words.screenshotHint}
           />
         )}
       </Bound>

@@ -28,7 +28,7 @@ export function SentRequestsScreen({ navigation }: ScreenProps<"SentRequests">):
     <Button icon="plus" label={words.add} onPress={() => navigation.navigate("RequestSender")} />
   );
   return (
-    <Screen title={words.sent} layout="list" footer={footer}>
+    <Screen title={words.title} layout="list" footer={footer}>
       <ChipRow label={words.filter} choices={FILTERS} value={internal} onChange={setInternal} />
       <CardList
         query={query}

@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
-import { space, tintOf } from "../../styles/tokens";
+import { hasLargeText, space, tintOf } from "../../styles/tokens";
+
+const INDENT = hasLargeText ? space.md : space.xl;
 
 export const styles = StyleSheet.create({
-  own: { marginLeft: space.xl, backgroundColor: tintOf("brand") },
-  theirs: { marginRight: space.xl },
+  own: { marginLeft: INDENT, backgroundColor: tintOf("brand") },
+  theirs: { marginRight: INDENT },
 });

@@ -14,11 +14,11 @@ import type { Reveal } from "../../components/ScrollPage";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { useOutbox } from "../../store/outbox";
-import { shared } from "../../styles/shared";
 import { ticketPill } from "../../utils/supportPills";
 import { toastFailure } from "../../utils/toast";
 import { Composer } from "./Composer";
 import { SentMessage, UnsentMessage } from "./Messages";
+import { styles } from "./TicketScreen.styles";
 
 const words = strings.support.tickets;
 
@@ -60,12 +60,9 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">): ReactElement {
       footer={thread && <Composer key={id} ticketId={id} />}
     >
       {thread ? (
-        <View style={shared.tightStack}>
-          <Pill {...ticketPill(thread.status)} />
-          <AppText level={2} variant="heading">
-            {thread.subject}
-          </AppText>
-        </View>
+        <AppText level={2} variant="heading">
+          {thread.subject}
+        </AppText>
       ) : (
         <NotLoaded query={query} />
       )}
@@ -78,18 +75,25 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">): ReactElement {
           {message}
         </View>
       ))}
-      {thread?.status === "closed" && <Notice tone="secondary" text={words.closedNote} />}
-      {thread && thread.status !== "closed" && (
-        <Button
-          look="text"
-          icon="check"
-          label={words.close}
-          busy={closing.isPending}
-          // A message that arrived after the closing would reopen the ticket.
-          disabled={unsent.some((errand) => !errand.refusal)}
-          onPress={() => closing.mutate(id)}
-        />
+      {thread && (
+        <View style={styles.standing}>
+          <View>
+            <Pill {...ticketPill(thread.status)} />
+          </View>
+          {thread.status !== "closed" && (
+            <Button
+              look="text"
+              icon="check"
+              label={words.close}
+              busy={closing.isPending}
+              // A message that arrived after the closing would reopen the ticket.
+              disabled={unsent.some((errand) => !errand.refusal)}
+              onPress={() => closing.mutate(id)}
+            />
+          )}
+        </View>
       )}
+      {thread?.status === "closed" && <Notice tone="secondary" text={words.closedNote} />}
     </Screen>
   );
 }
