@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { spaceBarProps } from "../device/keys";
+import { pressKeyProps } from "../device/keys";
 import { styles } from "./Touchable.styles";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
@@ -19,14 +19,13 @@ export function Touchable({
   onPress,
   ...pressable
 }: TouchableProps): ReactElement {
-  const needsSpaceBar = role !== "button" && role !== "link" && !pressable.disabled;
   return (
     <Pressable
       role={role}
       aria-label={label}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...(needsSpaceBar && spaceBarProps(onPress))}
+      {...(!pressable.disabled && pressKeyProps(role, onPress))}
       {...pressable}
     />
   );

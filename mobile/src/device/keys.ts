@@ -1,6 +1,6 @@
 // Props for a keyboard in the browser. Phones see to all of this themselves.
 
-export const spaceBarProps = (_press: () => void): object => ({});
+export const pressKeyProps = (_role: string, _press: () => void): object => ({});
 
 export const arrowKeyProps = (_effect: "moves" | "chooses"): object => ({});
 

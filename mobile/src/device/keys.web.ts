@@ -1,9 +1,9 @@
 import type { KeyboardEvent } from "react";
 
-// React Native for Web answers the space bar on buttons only.
-export const spaceBarProps = (press: () => void): object => ({
+// React Native for Web answers the space bar on buttons only, and Enter on all but links.
+export const pressKeyProps = (role: string, press: () => void): object => ({
   onKeyDown(event: KeyboardEvent) {
-    if (event.key !== " ") return;
+    if (role === "button" || event.key !== (role === "link" ? "Enter" : " ")) return;
     event.preventDefault();
     press();
   },
