@@ -276,6 +276,7 @@ const office = {
       admin: "Joins the Staff group and uses the whole console",
       support: "Answers support tickets",
     } satisfies Record<Role, string>,
+    staffStay: "Staff and administrators are always in the Staff group.",
     addSeveral: "Add several to a group",
     next: (count: number) => (count === 0 ? "Choose people" : `Add ${count}`),
     addTitle: (count: number) => `Add ${count === 1 ? "1 person" : `${count} people`} to a group`,
@@ -325,7 +326,6 @@ const alerts = {
   atTime: (time: string) => `at ${time}`,
   whatToDo: "What to do",
   updates: "Updates",
-  latestUpdate: "Latest update",
   firstSent: "The alert was sent.",
   raisedTo: (severity: string) => `raised to ${severity}`,
   loweredTo: (severity: string) => `lowered to ${severity}`,
@@ -715,6 +715,7 @@ const sending = {
     alreadyInEffect:
       "An alert is already in effect. If this is about the same thing, update that one, so that people are not told two things at once.",
     updateInstead: (title: string) => `Update “${title}”`,
+    photos: (count: number) => (count === 1 ? "With 1 photo" : `With ${count} photos`),
     confirm: "Send this alert?",
     send: "Send alert now",
     sent: "Alert sent",
