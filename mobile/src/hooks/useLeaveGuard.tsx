@@ -1,10 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useRef, useState } from "react";
-import { AppText } from "../components/AppText";
-import { ConfirmSheet } from "../components/ConfirmSheet";
-import { strings } from "../i18n/en";
-
-const words = strings.common;
+import { LeaveSheet } from "../components/LeaveSheet";
 
 interface LeaveGuard {
   sheet: ReactElement | null;
@@ -20,17 +16,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
     isFree.current ? dispatch(data.action) : setHeld(data.action),
   );
   return {
-    sheet: held && (
-      <ConfirmSheet
-        isDangerous
-        title={words.leaveTitle}
-        confirmLabel={words.leave}
-        onConfirm={() => dispatch(held)}
-        onClose={() => setHeld(null)}
-      >
-        <AppText>{words.leaveNote}</AppText>
-      </ConfirmSheet>
-    ),
+    sheet: held && <LeaveSheet onLeave={() => dispatch(held)} onStay={() => setHeld(null)} />,
     leave(go) {
       isFree.current = true;
       go();

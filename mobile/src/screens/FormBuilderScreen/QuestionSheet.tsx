@@ -14,7 +14,7 @@ import { BottomSheet } from "../../components/BottomSheet";
 import { Bound } from "../../components/Bound";
 import { Button } from "../../components/Button";
 import { OneOfField, YesNoField } from "../../components/ChoiceFields";
-import { ConfirmSheet } from "../../components/ConfirmSheet";
+import { LeaveSheet } from "../../components/LeaveSheet";
 import { TextField } from "../../components/TextField";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
@@ -99,15 +99,7 @@ export function QuestionSheet({ field, onKeep, onClose }: QuestionSheetProps): R
           )}
         </Bound>
       )}
-      {isLeaving && (
-        <ConfirmSheet
-          isDangerous
-          title={words.leaveTitle}
-          confirmLabel={words.leave}
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
+      {isLeaving && <LeaveSheet onLeave={onClose} onStay={() => setLeaving(false)} />}
     </BottomSheet>
   );
 }
