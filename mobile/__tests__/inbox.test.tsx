@@ -147,3 +147,63 @@ test("with permission denied, Me warns and items still reach the Inbox", async (
   await screen.findByRole("tab", { name: "Inbox" });
   expect(phone.raised).toEqual([]);
 });
+
+test("a warning leaves the tray when it expires, and an all-clear stays", async () => {
+  await openSynced();
+  await closeApp();
+  const [order, warning] = [await sendAlert(), await sendAlert()];
+  await runBackgroundTask();
+  await allClear(order);
+  const expiry = Date.now() + 5000;
+  await admin.post(`/admin/posts/${warning.id}/alert-updates`, {
+    text: "It has slowed.",
+    severity: "warning",
+    instructions: "Be ready.",
+    expiresAt: new Date(expiry).toISOString(),
+  });
+  await waitFor(
+    async () => {
+      await runBackgroundTask();
+      expect(phone.tray.get(order.id)?.content.title).toMatch(/^All clear/);
+      expect(Date.now()).toBeGreaterThan(expiry);
+      expect([...phone.tray.keys()]).toEqual([order.id]);
+    },
+    { interval: 1000 },
+  );
+});
+
+test("an Inbox item opens its form, its request or its ticket", async () => {
+  const form = await admin.post("/admin/forms", {
+    title: "Firewood list",
+    fields: [{ key: "road", label: "Your road", type: "text", required: true }],
+    requiresSignature: false,
+    audienceGroupIds: [],
+    open: true,
+  });
+  await sendNotice({ title: "Order your firewood", targetType: "form", targetId: form.id });
+  const { key } = await admin.upload(Buffer.from("%PDF-1.4\n%%EOF\n"), "lease.pdf");
+  const request = await admin.post("/admin/requests", {
+    title: "Lease renewal",
+    documentKey: key,
+    recipientUserId: member.user.id,
+    internal: false,
+  });
+  const ticket = await member.post("/tickets", { subject: "Lost card", text: "Can you help?" });
+  await admin.post(`/tickets/${ticket.id}/messages`, { text: "Come by on Monday." });
+  const { items } = await member.get("/notifications");
+  await openApp({ as: member });
+  await openTab("Inbox");
+
+  for (const [{ id }, name, words] of [
+    [form, "FormFill", /Your road/],
+    [request, "Authorization", "Authorize"],
+    [ticket, "Ticket", "Can you help?"],
+  ]) {
+    const { title } = items.find(({ targetId }) => targetId === id);
+    await press(new RegExp(`^${title}, Unread`));
+    await expectScreen({ name, params: { id } });
+    await screen.findByText(words);
+    await press("Back");
+  }
+  await screen.findByRole("tab", { name: "Inbox" });
+});

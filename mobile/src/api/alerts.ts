@@ -7,9 +7,10 @@ import {
   type PostInput,
   SECOND,
 } from "@tribal-news/contract";
+import { markSeen } from "../store/seenEmergencies";
+import { followAlerts } from "./alertStrip";
 import { http } from "./http";
 import { pagedQuery } from "./paged";
-import { refreshPosts } from "./posts";
 import { ADMIN, refreshQueries, serverCache } from "./serverCache";
 
 const ALERTS_KEY = [ADMIN, "alerts"];
@@ -34,10 +35,20 @@ export function deliveryQuery(id: string): UseQueryOptions<Delivery, Error, Deli
   });
 }
 
+/** Whether the server has stored the write with this idempotency key. */
+export const receiptQuery = (key: string): UseQueryOptions<{ wasStored: boolean }> => ({
+  queryKey: [ADMIN, "receipt", key],
+  queryFn: () => http.get(`/admin/receipts/${key}`),
+  refetchInterval: 5 * SECOND,
+});
+
+export const refreshSentAlerts = (): Promise<void> => refreshQueries(ALERTS_KEY);
+
 function showEverywhere(post: Post): Post {
+  markSeen([post]);
   serverCache.setQueryData(sentAlertQuery(post.id).queryKey, post);
-  void refreshQueries(ALERTS_KEY);
-  void refreshPosts();
+  void refreshSentAlerts();
+  void followAlerts([post.id]);
   return post;
 }
 

@@ -1,6 +1,8 @@
+import { useQuery } from "@tanstack/react-query";
 import { alertAsText, type Community, dialLink, type Post } from "@tribal-news/contract";
 import type { ReactElement } from "react";
 import { Linking, View } from "react-native";
+import { alertsQuery } from "../api/feed";
 import { useClock } from "../context/ClockProvider";
 import { printHtml } from "../device/printing";
 import { shareText } from "../device/sharing";
@@ -52,7 +54,19 @@ interface AlertDetailProps {
   checkedAt: number;
 }
 
-export function AlertDetail({ post, checkedAt }: AlertDetailProps): ReactElement | null {
+const stepsTaken = ({ alert }: Post): number =>
+  alert ? alert.updates.length + (alert.ending ? 1 : 0) : 0;
+
+/** A live change to an alert fetches only the strip, so its copy is shown unless it is the older. */
+function useLatest(given: AlertDetailProps): AlertDetailProps {
+  const { data, dataUpdatedAt } = useQuery(alertsQuery);
+  const post = data?.find(({ id }) => id === given.post.id);
+  if (!post || stepsTaken(post) < stepsTaken(given.post)) return given;
+  return { post, checkedAt: Math.max(dataUpdatedAt, given.checkedAt) };
+}
+
+export function AlertDetail(props: AlertDetailProps): ReactElement | null {
+  const { post, checkedAt } = useLatest(props);
   const clock = useClock();
   const community = useCommunity();
   const { alert } = post;

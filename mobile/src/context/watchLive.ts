@@ -1,6 +1,8 @@
 import { focusManager } from "@tanstack/react-query";
-import { type LiveEventType, MINUTE, SECOND } from "@tribal-news/contract";
+import { type LiveEvent, type LiveEventType, MINUTE, SECOND } from "@tribal-news/contract";
 import debounce from "lodash.debounce";
+import { refreshSentAlerts } from "../api/alerts";
+import { confirmAlerts, followAlerts, keepStripAndFeedInStep } from "../api/alertStrip";
 import { communityQuery } from "../api/community";
 import { FORMS_KEY } from "../api/forms";
 import { openLiveStream } from "../api/live";
@@ -13,20 +15,21 @@ import { refreshQueries, serverCache } from "../api/serverCache";
 import { refreshTickets } from "../api/tickets";
 import { onOwnerChange } from "../store/account";
 import { onReconnect } from "../store/connection";
+import { notePostChanges } from "../store/postsOnPhone";
 
 const POLL_INTERVAL = MINUTE;
 /** One write sends several events, which should cost one round of fetches. */
 const GATHER = 0.05 * SECOND;
 
-type Refresh = () => Promise<unknown>;
+type Refresh = (ids: string[]) => Promise<unknown>;
 
 const refreshInbox: Refresh = () => refreshQueries(INBOX_KEY);
 const refreshAll: Refresh = () => serverCache.invalidateQueries();
 
 // An Inbox item follows the post that it is about.
 const REFRESHES: Record<LiveEventType, Refresh[]> = {
-  post: [refreshPosts, refreshInbox],
-  alert: [refreshPosts, refreshInbox],
+  post: [notePostChanges, refreshPosts, refreshInbox],
+  alert: [followAlerts, refreshInbox, refreshSentAlerts],
   notification: [refreshInbox],
   form: [() => refreshQueries(FORMS_KEY, MANAGED_FORMS_KEY)],
   request: [refreshRequests],
@@ -39,23 +42,26 @@ const REFRESHES: Record<LiveEventType, Refresh[]> = {
 
 /** Keeps what is on screen in step with the server. Returns how to stop. */
 export function watchLive(): () => void {
-  const due = new Set<Refresh>();
+  const due = new Map<Refresh, string[]>();
   const flush = debounce(catchUp, GATHER, { maxWait: GATHER });
   let isStopped = false;
 
   async function catchUp(): Promise<void> {
     const refreshes = [...due];
     due.clear();
-    const runAll = (): Promise<unknown> => Promise.allSettled(refreshes.map((run) => run()));
+    const runAll = (): Promise<unknown> =>
+      Promise.allSettled(refreshes.map(([run, ids]) => run(ids)));
     // React Query lets a first load finish instead of restarting it, and its reply may be too old.
     const firstLoads = serverCache.isFetching({ predicate: ({ state }) => !state.dataUpdatedAt });
     await runAll();
     if (firstLoads > 0 && !isStopped) await runAll();
   }
 
-  function hear({ type }: { type: LiveEventType }): void {
+  function hear({ type, id }: LiveEvent): void {
+    if (type === "heartbeat" && due.size === 0) confirmAlerts();
     // A newer server may send types that this app does not know.
-    for (const refresh of REFRESHES[type] ?? []) due.add(refresh);
+    for (const refresh of REFRESHES[type] ?? [])
+      due.set(refresh, (due.get(refresh) ?? []).concat(id ?? []));
     if (due.size > 0) void flush();
   }
 
@@ -68,10 +74,11 @@ export function watchLive(): () => void {
   // For proxies that block the stream, and for fetches that failed while it stayed open.
   const poll = setInterval(() => {
     if (!focusManager.isFocused()) return;
-    if (!stream.isFlowing()) hear({ type: "resync" });
+    if (!stream.isFlowing()) hear({ type: "resync", id: null });
     else void serverCache.refetchQueries({ type: "active", predicate: (q) => !!q.state.error });
   }, POLL_INTERVAL);
   const stops = [
+    keepStripAndFeedInStep(),
     onOwnerChange(reopen),
     onReconnect(() => stream.isFlowing() || reopen()),
     // A phone drops a sleeping app's connections without telling it.

@@ -1,4 +1,4 @@
-import type { InboxItem, User } from "@tribal-news/contract";
+import { alertStanding, type InboxItem, type User } from "@tribal-news/contract";
 import type { PhoneNotification } from "../device/notifier.types";
 import { strings } from "../i18n/en";
 
@@ -13,7 +13,9 @@ export const keyOf = (item: InboxItem): string => (item.alert && item.targetId) 
 function notificationOf(item: InboxItem): PhoneNotification {
   const { id, alert, targetType, targetId } = item;
   const isHidden = item.restricted && !alert;
-  const title = alert?.inEffect ? `${words.severities[alert.severity]}: ${item.title}` : item.title;
+  const title = alert?.inEffect
+    ? `${alertStanding({ ...alert, ending: null })}: ${item.title}`
+    : item.title;
   return {
     key: keyOf(item),
     title: isHidden ? words.privateTitle : title,

@@ -2,7 +2,7 @@ import { InfiniteQueryObserver } from "@tanstack/react-query";
 import { type InboxItem, type InboxPage, UNREAD_WINDOW } from "@tribal-news/contract";
 import { fetchInboxPage, inboxQuery } from "../api/notifications";
 import { refreshProfile } from "../api/profile";
-import { serverCache } from "../api/serverCache";
+import { onAnswer, serverCache } from "../api/serverCache";
 import { notifier } from "../device/notifier";
 import { readVault } from "../device/vault";
 import { shelf } from "../store/savedWork";
@@ -11,6 +11,7 @@ import { chooseNotifications, keyOf } from "./choose";
 import type { PushGateway, PushListener } from "./PushGateway";
 
 const MARK = "raisedThrough";
+const IN_EFFECT = "alertsInEffect";
 
 const receivers = new Set<PushListener>();
 /** One check at a time, or two could raise the same item. */
@@ -29,13 +30,29 @@ async function itemsAfter(mark: string, first: InboxPage): Promise<InboxItem[]> 
   return items.filter(({ sentAt }) => sentAt > mark);
 }
 
+/** The tray must not go on giving advice that has been overtaken or has expired. */
+async function clearOutdated(owner: string, news: InboxItem[], recent: InboxItem[]): Promise<void> {
+  const store = shelf<string[]>(owner, "push");
+  const wereInEffect = (await store.read(IN_EFFECT)) ?? [];
+  const alerts = [...news, ...recent].filter((item) => item.alert);
+  // An expiry brings no new item, and an all-clear's own notification must stay.
+  const ended = alerts.filter(
+    (item) => !item.alert?.inEffect && wereInEffect.includes(keyOf(item)),
+  );
+  const outdated = new Set([...news.filter((item) => item.alert), ...ended].map(keyOf));
+  if (outdated.size === 0) return;
+  for (const key of outdated) await notifier.dismiss(key);
+  const inEffect = news.filter((item) => item.alert?.inEffect).map(keyOf);
+  const unchanged = wereInEffect.filter((key) => !outdated.has(key));
+  if (currentOwner() === owner) await store.write(IN_EFFECT, [...unchanged, ...new Set(inEffect)]);
+}
+
 async function raiseNew(owner: string, first: InboxPage): Promise<void> {
   const marks = shelf<string>(owner, "push");
   const mark = await marks.read(MARK);
   const items = await itemsAfter(mark ?? "", first);
   if (currentOwner() !== owner) return;
-  // The tray must not go on saying "leave now" for an alert that has ended.
-  for (const item of items) if (item.alert?.inEffect === false) await notifier.dismiss(keyOf(item));
+  await clearOutdated(owner, items, first.items);
   for (const notification of chooseNotifications(items, currentUser(), mark === null)) {
     if (currentOwner() !== owner) return;
     await notifier.show(notification);
@@ -80,10 +97,8 @@ export const localGateway: PushGateway = {
 export function feedLocalGateway(): () => void {
   const observer = new InfiniteQueryObserver(serverCache, { ...inboxQuery, staleTime: 0 });
   const stops = [
-    serverCache.getQueryCache().subscribe((event) => {
-      if (event.query !== observer.getCurrentQuery() || event.type !== "updated") return;
-      // A copy from the phone may tell of an alert that has since ended.
-      if (event.action.type !== "success" || event.action.manual) return;
+    // Only answers, since a copy from the phone may tell of an alert that has since ended.
+    onAnswer(inboxQuery.queryKey, () => {
       const page = observer.getCurrentQuery().state.data?.pages[0];
       // What fails here is tried again by the next check, since the mark has not moved.
       if (page) check(page).catch(() => {});
