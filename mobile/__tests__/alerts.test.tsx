@@ -8,6 +8,7 @@ import {
   openApp,
   pause,
   press,
+  pressWhenReady,
   reopenApp,
   screen,
   setSignal,
@@ -22,6 +23,9 @@ const check = async () => {
   await act(refreshPosts);
   await pause(50);
 };
+
+// For the app alone: the band office can still send.
+const NO_SIGNAL = { kind: "portal", method: "GET" };
 
 async function bandOffice() {
   jest.clearAllMocks();
@@ -75,7 +79,7 @@ test("a warning raised to emergency takes over once, with a buzz and an announce
     "Emergency alert. Wildfire. Leave now.",
   );
 
-  await press("See the full alert");
+  await pressWhenReady("See the full alert");
   await sees(/raised to Emergency$/);
   await update(fire, { text: "The last bus is at 9." });
   await check();
@@ -84,7 +88,7 @@ test("a warning raised to emergency takes over once, with a buzz and an announce
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
-test("a takeover leaves when its alert ends, and never covers the alert editor", async () => {
+test("a takeover leaves when its alert ends, and waits until the alert editor is left", async () => {
   const { admin, send, update } = await bandOffice();
   await send("Boil water", { severity: "advisory" });
   await openApp({ as: admin });
@@ -98,12 +102,35 @@ test("a takeover leaves when its alert ends, and never covers the alert editor",
   expect(takeover()).toBeNull();
 
   await goTo("AlertEditor");
+  await press(/^Power outage/);
   await send("Flood", { severity: "emergency" });
   await check();
   expect(takeover()).toBeNull();
-  await goTo("Tabs");
+  await band("Update “Flood”");
+  await press("Back");
+  await pressWhenReady("I have read this");
   await band(/^Emergency: Flood/);
-  expect(takeover()).toBeNull();
+});
+
+test("an emergency takes over when the app was started with no signal, and again if raised anew", async () => {
+  const { standIn, send, update } = await bandOffice();
+  await send("Boil water", { severity: "advisory" });
+  await openApp({ as: "guest" });
+  await band("Advisory: Boil water");
+  await standIn.fail(NO_SIGNAL);
+  await reopenApp();
+  await goTo("Register");
+  const fire = await send("Wildfire", { severity: "emergency" });
+  await setSignal(standIn, true);
+  await pressWhenReady("I have read this");
+
+  await standIn.fail(NO_SIGNAL);
+  await update(fire, { text: "It slowed.", severity: "warning", instructions: "Be ready." });
+  await update(fire, { text: "It turned.", severity: "emergency", instructions: "Leave now." });
+  await setSignal(standIn, true);
+  await check();
+  await sees("It turned.");
+  expect(takeover()).not.toBeNull();
 });
 
 test("a warning that expires while the phone is offline stays up as not confirmed", async () => {

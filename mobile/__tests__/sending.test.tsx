@@ -1,5 +1,16 @@
 import { setStringAsync } from "expo-clipboard";
-import { goTo, openApp, press, reopenApp, screen, startStandIn, type } from "./support/app";
+import {
+  goTo,
+  openApp,
+  press,
+  pressWhenReady,
+  reopenApp,
+  screen,
+  setSignal,
+  startStandIn,
+  type,
+  waitFor,
+} from "./support/app";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -15,36 +26,43 @@ async function openConsole(prepare = async () => {}) {
   return { standIn, admin, prepared, sent };
 }
 
-async function manageWarning() {
+async function manageWarning(title = "Wildfire") {
   const office = await openConsole((admin) =>
     admin.post("/admin/posts", {
       category: "news",
       kind: "alert",
       status: "published",
-      title: "Wildfire",
+      title,
       body: "",
       audienceGroupIds: [],
       alert: { severity: "warning", instructions: "Be ready.", area: "Lake Road" },
     }),
   );
   await press("Alerts");
-  await press(/^Wildfire, Warning, Everyone/);
+  await press(new RegExp(`^${title}, Warning, Everyone`));
   return office;
 }
+
+const LOST_REPLY = { kind: "lostReply", method: "POST", path: "/admin/posts", times: 1 };
+const NO_RECEIPTS = { kind: 500, path: "/admin/receipts" };
+const takeover = () => screen.queryByRole("button", { name: "I have read this" });
 
 async function sendWithLostReply() {
   const office = await openConsole();
   await press("Send an alert");
   await press(/^Road closure/);
-  await type("Area (optional)", "Lake Road");
+  await type("Closed road", "Lake Road");
   await press("Review and send");
-  await office.standIn.fail({ kind: "lostReply", method: "POST", path: "/admin/posts", times: 1 });
-  await press("Send alert now");
+  await office.standIn.fail(LOST_REPLY, NO_RECEIPTS);
+  await pressWhenReady("Send alert now");
   await sees(/^Not sent: the server has not confirmed/);
+  return office;
+}
+
+async function returnToEditor() {
   await reopenApp();
   await goTo("AlertEditor");
   await screen.findByDisplayValue("Lake Road");
-  return office;
 }
 
 test("an alert goes from the console to everyone in four taps, and can be copied", async () => {
@@ -54,7 +72,7 @@ test("an alert goes from the console to everyone in four taps, and can be copied
   await sees(/every 15 minutes at best/);
   await press("Review and send");
   expect(await sent()).toEqual([]);
-  await press("Send alert now");
+  await pressWhenReady("Send alert now");
   await sees("Addressed to 1 account");
   expect(await sent()).toMatchObject([{ audienceGroupIds: [], alert: { severity: "advisory" } }]);
   await press("Copy text");
@@ -76,20 +94,22 @@ test("a narrower audience says who is left out, and no group never means everyon
 
 test("a retry after a lost reply and a restart sends nothing twice", async () => {
   const { sent } = await sendWithLostReply();
+  await returnToEditor();
   await press("Review and send");
-  await press("Send alert now");
+  await pressWhenReady("Send alert now");
   await sees("Manage alert");
   expect(await sent()).toHaveLength(1);
 });
 
 test("an alert reworded after a lost reply goes out again only when asked", async () => {
   const { sent } = await sendWithLostReply();
+  await returnToEditor();
   await type("Title", "Bridge closed");
   await press("Review and send");
-  await press("Send alert now");
+  await pressWhenReady("Send alert now");
   await sees(/An earlier version of this did go out/);
   expect(await sent()).toHaveLength(1);
-  await press("Send this as well");
+  await pressWhenReady("Send this as well");
   await sees("Manage alert");
   expect(await sent()).toHaveLength(2);
 });
@@ -98,12 +118,13 @@ test("a change of severity asks what to do again", async () => {
   const { sent } = await manageWarning();
   await press("Send an update");
   await type("What has changed", "The fire has slowed.");
+  await type("What to do", "Be ready. ");
   await press(/^Advisory/, "radio");
   await press("Review and send");
   await sees("Say what people should do.");
   await type("What to do", "Keep windows shut.");
   await press("Review and send");
-  await press("Send update now");
+  await pressWhenReady("Send update now");
   await sees("Update sent");
   expect((await sent())[0].alert).toMatchObject({
     severity: "advisory",
@@ -115,10 +136,10 @@ test("a change of severity asks what to do again", async () => {
 test.each([
   ["allClear", "Give the all-clear", "Send all-clear now"],
   ["withdrawn", "Withdraw: sent in error", "Withdraw it now"],
-])("an alert ends as %s", async (ending, open, confirm) => {
+])("an alert ends as %s", async (ending, open, send) => {
   const { sent } = await manageWarning();
   await press(open);
-  await press(confirm);
+  await pressWhenReady(send);
   await sees(/^Ended today/);
   expect((await sent())[0].alert.ending).toBe(ending);
   expect(screen.queryByRole("button", { name: "Send an update" })).toBeNull();
@@ -136,8 +157,13 @@ test("a notice for one person needs that person, and reaches no one else", async
   await sees("Choose the person.");
   await press(/^Choose a person/);
   await press(/^Wren Sampleton/);
+  await reopenApp();
+  await goTo("Console");
+  await press("Send a notice");
+  await sees("Wren Sampleton");
   await press("Review and send");
-  await press("Send notice now");
+  await sees(`Goes only to Wren Sampleton (${wren.user.email}).`);
+  await pressWhenReady("Send notice now");
   await sees("Notice sent");
   expect((await wren.get("/notifications")).items).toMatchObject([{ title: "Your card is ready" }]);
   expect((await other.get("/notifications")).items).toEqual([]);
@@ -147,12 +173,90 @@ test("starting again drops the old words, and an evacuation order goes as an eme
   const { sent } = await openConsole();
   await press("Send an alert");
   await press(/^Road closure/);
-  await type("Area (optional)", "Lake Road");
+  await type("Closed road", "Lake Road");
   await press("Start again");
   await press("Delete it");
   await press(/^Evacuation order/);
   await press("Review and send");
-  await press("Send alert now");
+  await pressWhenReady("Send alert now");
   await sees("Manage alert");
   expect(await sent()).toMatchObject([{ alert: { severity: "emergency", area: null } }]);
+
+  await goTo("Tabs");
+  await screen.findByRole("button", { name: /^Emergency: Evacuation order/ });
+  expect(takeover()).toBeNull();
+});
+
+test("once the server confirms an alert whose reply was lost, it shows as sent", async () => {
+  const { standIn, sent } = await sendWithLostReply();
+  await standIn.recover();
+  await sees("Manage alert");
+  expect(await sent()).toHaveLength(1);
+});
+
+test("a draft that did go out is not in the way of the next alert", async () => {
+  const { standIn, sent } = await sendWithLostReply();
+  await reopenApp();
+  await standIn.recover();
+  await goTo("AlertEditor");
+  await sees("What you last tried to send did go out.");
+  await sees("What is happening?");
+  expect(await sent()).toHaveLength(1);
+});
+
+test("an alert that never reached the server does not go out when the signal returns", async () => {
+  const { standIn, sent } = await openConsole();
+  await press("Send an alert");
+  await press(/^Power outage/);
+  await press("Review and send");
+  await setSignal(standIn, false);
+  await pressWhenReady("Send alert now");
+  await sees(/^Not sent: the server has not confirmed/);
+  await setSignal(standIn, true);
+  const receipts = async () => (await standIn.calls()).filter((call) => /receipts/.test(call));
+  const { length } = await receipts();
+  await waitFor(async () => expect((await receipts()).length).toBeGreaterThan(length));
+  expect(await sent()).toEqual([]);
+  await press("Try again");
+  await sees("Manage alert");
+});
+
+test("a road closure needs its road, and a missing person a name", async () => {
+  await openConsole();
+  await press("Send an alert");
+  for (const [start, complaint] of [
+    [/^Road closure/, "Say which road is closed, and where."],
+    [/^Missing person/, "Add the person's name to the title."],
+  ]) {
+    await press(start);
+    await press("Review and send");
+    expect(await screen.findByRole("alert", { name: complaint })).toBeOnTheScreen();
+    expect(screen.queryByText("Send this alert?")).toBeNull();
+    await press("Start again");
+  }
+});
+
+test("an order leads to the evacuation alert in effect, which is raised and never says to wait", async () => {
+  const { sent } = await manageWarning("Evacuation alert: Lake Road");
+  await goTo("AlertEditor");
+  await press(/^Evacuation order/);
+  await press("Update “Evacuation alert: Lake Road”");
+  await press("Raise to an evacuation order");
+  await press("Review and send");
+  await pressWhenReady("Send update now");
+  await sees("Update sent");
+  expect(await sent()).toMatchObject([
+    {
+      title: "Evacuation order: Lake Road",
+      alert: { severity: "emergency", instructions: expect.stringMatching(/^Leave the area now/) },
+    },
+  ]);
+
+  await press("Send an update");
+  await press(/^Warning/, "radio");
+  await screen.findByDisplayValue("Evacuation alert: Lake Road");
+  await press("Close");
+  await goTo("Tabs");
+  await screen.findByRole("button", { name: /^Emergency: Evacuation order/ });
+  expect(takeover()).toBeNull();
 });

@@ -50,3 +50,9 @@ export async function setSignal(standIn, hasSignal) {
   await (hasSignal ? standIn.recover() : standIn.fail({ kind: "cut" }));
   await act(async () => NetInfo.setConnected(hasSignal));
 }
+
+/** For a `GuardedButton`, which takes no press in its first moment. */
+export async function pressWhenReady(name) {
+  await screen.findByRole("button", { name, disabled: false });
+  await press(name);
+}

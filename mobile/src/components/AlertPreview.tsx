@@ -22,7 +22,7 @@ export function AlertPreview({ title, alert }: { title: string; alert: AlertInpu
       </View>
       <AppText variant="heading">{title}</AppText>
       <AppText>{instructions}</AppText>
-      {area ? <AppText tone="secondary">{words.area(area)}</AppText> : null}
+      <AppText tone="secondary">{area ? words.area(area) : words.noArea}</AppText>
       {expiresAt ? (
         <AppText tone="secondary">{words.until(formatMoment(expiresAt, clock))}</AppText>
       ) : null}

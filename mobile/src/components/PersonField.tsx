@@ -9,6 +9,7 @@ import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { AppText } from "./AppText";
 import { BottomSheet } from "./BottomSheet";
+import type { BoundField } from "./Bound";
 import { Button } from "./Button";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { LinkCard } from "./LinkCard";
@@ -63,17 +64,26 @@ function PersonSheet({ role, onChoose, ...sheet }: PersonSheetProps): ReactEleme
   );
 }
 
+export type Person = Pick<User, "id" | "name" | "email">;
+
+interface PersonFieldProps extends FieldProps<string | null> {
+  role?: Role;
+  /** For a form that keeps the chosen person's name too, as a draft must. */
+  kept?: BoundField<Person | null>;
+}
+
 /** Searches the directory for one person, of `role` if given. Its value is their id. */
-export function PersonField(props: FieldProps<string | null> & { role?: Role }): ReactElement {
-  const { value, onChange, role, disabled, ...frame } = props;
+export function PersonField(props: PersonFieldProps): ReactElement {
+  const { value, onChange, role, disabled, kept, ...frame } = props;
   const [isOpen, setOpen] = useState(false);
-  const [person, setPerson] = useState<User | null>(null);
+  const own = useState<Person | null>(null);
+  const [person, setPerson] = kept ? [kept.value, kept.onChange] : own;
   const action = value ? strings.support.changePerson : strings.support.choosePerson;
 
-  function choose(chosen: User): void {
-    setPerson(chosen);
+  function choose({ id, name, email }: User): void {
+    setPerson({ id, name, email });
     setOpen(false);
-    onChange(chosen.id);
+    onChange(id);
   }
 
   return (

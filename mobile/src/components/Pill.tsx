@@ -10,13 +10,17 @@ export interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Filled with its tone, for what is urgent. */
+  isSolid?: boolean;
 }
 
-export function Pill({ label, tone = "secondary", icon }: PillProps): ReactElement {
+export function Pill({ label, tone = "secondary", icon, isSolid }: PillProps): ReactElement {
+  const ink = isSolid ? "onBrand" : tone;
+  const ground = isSolid ? colours[tone] : tintOf(tone);
   return (
-    <View style={[styles.pill, { borderColor: colours[tone], backgroundColor: tintOf(tone) }]}>
-      {icon && <Icon name={icon} size={12} tone={tone} />}
-      <AppText variant="label" tone={tone} style={shared.shrink}>
+    <View style={[styles.pill, { borderColor: colours[tone], backgroundColor: ground }]}>
+      {icon && <Icon name={icon} size={12} tone={ink} />}
+      <AppText variant="label" tone={ink} style={shared.shrink}>
         {label}
       </AppText>
     </View>

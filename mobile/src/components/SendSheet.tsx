@@ -7,6 +7,7 @@ import { shared } from "../styles/shared";
 import { BottomSheet, type BottomSheetProps } from "./BottomSheet";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
+import { GuardedButton } from "./GuardedButton";
 import { Notice } from "./Notice";
 
 const words = strings.sending;
@@ -48,7 +49,12 @@ export function SendSheet(props: SendSheetProps): ReactElement {
               disabled={isSending}
               onPress={close}
             />
-            <Button look={props.isDangerous ? "danger" : "filled"} busy={isSending} {...action} />
+            <GuardedButton
+              key={String(wasSentBefore(failure))}
+              look={props.isDangerous ? "danger" : "filled"}
+              busy={isSending}
+              {...action}
+            />
           </ButtonRow>
         </View>
       }

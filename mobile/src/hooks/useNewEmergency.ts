@@ -1,38 +1,36 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Post } from "@tribal-news/contract";
-import { useEffect, useState } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { alertsQuery } from "../api/feed";
-import { serverCache } from "../api/serverCache";
 import { navigator } from "../navigations/routes";
+import { isUnseen, markSeen, useSeenEmergencies } from "../store/seenEmergencies";
 
-/** Whoever is sending or updating an alert must not be interrupted by it. */
-const SENDING_SCREENS: unknown[] = ["AlertEditor", "AlertControl"];
+const onNavigation = (listener: () => void): (() => void) =>
+  navigator.addListener("state", listener);
 
-const isEmergency = ({ alert }: Post): boolean => alert?.severity === "emergency" && !alert.ending;
+const currentRoute = (): ReturnType<typeof navigator.getCurrentRoute> =>
+  navigator.isReady() ? navigator.getCurrentRoute() : undefined;
 
-/** Tells of emergencies that the server's previous answer did not hold. Returns how to stop. */
-function watchEmergencies(onArrival: (ids: string[]) => void): () => void {
-  let known: string[] | undefined;
-  return serverCache.getQueryCache().subscribe((event) => {
-    // A manual change is the phone's own copy, not an answer.
-    if (event.type !== "updated" || event.action.type !== "success" || event.action.manual) return;
-    if (event.query.queryKey[0] !== alertsQuery.queryKey[0]) return;
-    const posts = serverCache.getQueryData(alertsQuery.queryKey) ?? [];
-    const ids = posts.filter(isEmergency).map(({ id }) => id);
-    const arrived = ids.filter((id) => known && !known.includes(id));
-    known = ids;
-    const isSending =
-      navigator.isReady() && SENDING_SCREENS.includes(navigator.getCurrentRoute()?.name);
-    if (arrived.length > 0 && !isSending) onArrival(arrived);
-  });
+/** An emergency waits while its reader is writing an alert, or managing this very one. */
+function mustWait({ id }: Post): boolean {
+  const route = currentRoute();
+  return (
+    route?.name === "AlertEditor" || (route?.name === "AlertControl" && route.params.id === id)
+  );
 }
 
-/** The next emergency that arrived while the app was open, until it is dismissed, lowered or ended. */
+/** The next emergency that is new to this phone, until it is dismissed, lowered or ended. */
 export function useNewEmergency(): { post: Post | undefined; dismiss: () => void } {
-  const [unread, setUnread] = useState<string[]>([]);
-  useEffect(() => watchEmergencies((ids) => setUnread((earlier) => [...earlier, ...ids])), []);
-  const post = useQuery(alertsQuery).data?.find(
-    (each) => isEmergency(each) && unread.includes(each.id),
-  );
-  return { post, dismiss: () => setUnread((ids) => ids.filter((id) => id !== post?.id)) };
+  const { data: posts, isError } = useQuery(alertsQuery);
+  const { seen } = useSeenEmergencies();
+  useSyncExternalStore(onNavigation, () => currentRoute()?.key);
+
+  // What the app starts with is not news: the phone's own copy, or else the first answer.
+  useEffect(() => {
+    if (!seen && (posts || isError)) markSeen(posts ?? []);
+  }, [seen, posts, isError]);
+  useEffect(() => () => useSeenEmergencies.setState({ seen: null }), []);
+
+  const post = posts?.find((each) => seen && isUnseen(each, seen) && !mustWait(each));
+  return { post, dismiss: () => post && markSeen([post]) };
 }

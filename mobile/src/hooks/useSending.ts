@@ -1,7 +1,11 @@
+import { useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
-import type { Path, PathValue, UseFormReturn } from "react-hook-form";
-import { CallFailure } from "../api/failure";
+import { useEffect, useEffectEvent, useState } from "react";
+import { type Path, type PathValue, type UseFormReturn, useWatch } from "react-hook-form";
+import { receiptQuery } from "../api/alerts";
+import { CallFailure, isOfflineFailure } from "../api/failure";
+import { strings } from "../i18n/en";
+import { showToast } from "../utils/toast";
 import { useKeptDraft } from "./useKeptDraft";
 import { useSubmit } from "./useSubmit";
 
@@ -22,7 +26,8 @@ export interface Sending<Checked = unknown> {
   isSending: boolean;
   /** Why the last try failed. */
   failure: unknown;
-  discard: () => Promise<void>;
+  /** Deletes the draft, and empties the form. */
+  startAgain: () => Promise<void>;
 }
 
 interface SendingOptions<Checked, Reply> {
@@ -42,18 +47,32 @@ export function useSending<Values extends Sendable, Checked, Reply>(
   const { discard } = useKeptDraft(form, draftId);
   const [reviewed, setReviewed] = useState<Checked | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
+  const [keyMadeHere, setKeyMadeHere] = useState("");
+  const key = useWatch({ control: form.control, name: "key" as Path<Values> }) as string;
 
-  const newKey = (): void =>
-    form.setValue("key" as Path<Values>, randomUUID() as PathValue<Values, Path<Values>>);
+  function newKey(): void {
+    const made = randomUUID();
+    setKeyMadeHere(made);
+    form.setValue("key" as Path<Values>, made as PathValue<Values, Path<Values>>);
+  }
 
   function heldKey(): string {
     if (!form.getValues().key) newKey();
     return form.getValues().key;
   }
 
+  async function startAgain(): Promise<void> {
+    form.reset();
+    setReviewed(null);
+    setFailure(null);
+    await discard();
+  }
+
   const review = useSubmit(form, async (input) => {
     // Made now, so that it is on the phone before anything is sent.
     heldKey();
+    // A refusal was of other words, but a doubt about what went out still stands.
+    if (!isOfflineFailure(failure) && !wasSentBefore(failure)) setFailure(null);
     setReviewed(input);
   });
   const send = useSubmit(form, async (input) => {
@@ -72,6 +91,25 @@ export function useSending<Values extends Sendable, Checked, Reply>(
     }
   });
 
+  // A reply may have been lost, just now or on an earlier visit. Once the server holds the key, a
+  // repeat stores nothing: it only tells whether these are the words that went out.
+  const isWaitedFor = isOfflineFailure(failure);
+  const isFromEarlier = key !== "" && key !== keyMadeHere && !failure && !reviewed;
+  const isInDoubt = isWaitedFor || isFromEarlier;
+  const receipt = useQuery({ ...receiptQuery(key), enabled: isInDoubt });
+  const clearIfSent = form.handleSubmit((input) =>
+    deliver(input, key).then(async () => {
+      await startAgain();
+      showToast(strings.sending.wentOutEarlier);
+    }, setFailure),
+  );
+  const settle = useEffectEvent(() => {
+    if (isInDoubt) void (key === keyMadeHere || reviewed ? send() : clearIfSent());
+  });
+  useEffect(() => {
+    if (receipt.data?.wasStored) settle();
+  }, [receipt.data, receipt.dataUpdatedAt]);
+
   return {
     review,
     reviewed,
@@ -83,6 +121,6 @@ export function useSending<Values extends Sendable, Checked, Reply>(
     },
     isSending: form.formState.isSubmitting,
     failure,
-    discard,
+    startAgain,
   };
 }

@@ -3,6 +3,6 @@ import { lookOf } from "../components/alertLook";
 import type { PillProps } from "../components/Pill";
 
 export function standingPill(alert: Pick<AlertState, "severity" | "ending">): PillProps {
-  const { icon, accent } = lookOf(alert);
-  return { label: alertStanding(alert), icon, tone: accent };
+  const { icon, accent, ink } = lookOf(alert);
+  return { label: alertStanding(alert), icon, tone: accent, isSolid: ink === "onBrand" };
 }

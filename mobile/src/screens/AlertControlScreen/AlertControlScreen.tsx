@@ -18,9 +18,12 @@ import { formatMoment } from "../../utils/when";
 import { DeliveryCard } from "./DeliveryCard";
 import { type Ending, EndingSheet } from "./EndingSheet";
 import { PlainTextCard } from "./PlainTextCard";
+import { orderUpdate, type UpdateDraft } from "./updateDraft";
 import { UpdateSheet } from "./UpdateSheet";
 
-const { control: words, endings, update } = strings.sending;
+const { control: words, endings, update, area, until } = strings.sending;
+
+type Sheet = { order?: UpdateDraft; ending?: Ending };
 
 export function AlertControlScreen({
   navigation,
@@ -29,7 +32,7 @@ export function AlertControlScreen({
   const { id } = route.params;
   const clock = useClock();
   const query = useQuery(sentAlertQuery(id));
-  const [sheet, setSheet] = useState<"update" | Ending | null>(null);
+  const [sheet, setSheet] = useState<Sheet | null>(null);
   const close = (): void => setSheet(null);
   const post = query.data;
 
@@ -45,6 +48,7 @@ export function AlertControlScreen({
     );
   }
   const { alert } = post;
+  const order = orderUpdate(post.title);
   const dated = alert.endedAt ? words.ended : words.updated;
   return (
     <Screen title={words.title}>
@@ -57,18 +61,30 @@ export function AlertControlScreen({
           {post.title}
         </AppText>
         <AppText>{alertAdvice(alert)}</AppText>
+        {alert.area && <AppText tone="secondary">{area(alert.area)}</AppText>}
+        {alert.expiresAt && !alert.ending && (
+          <AppText tone="secondary">{until(formatMoment(alert.expiresAt, clock))}</AppText>
+        )}
         <AppText variant="small" tone="secondary">
           {dated(formatMoment(alert.endedAt ?? alert.updatedAt, clock))}
         </AppText>
       </View>
       {!alert.ending && (
         <>
-          <Button icon="bullhorn" label={update.open} onPress={() => setSheet("update")} />
+          {order && (
+            <Button
+              look="danger"
+              icon="running"
+              label={update.raise}
+              onPress={() => setSheet({ order })}
+            />
+          )}
+          <Button icon="bullhorn" label={update.open} onPress={() => setSheet({})} />
           <Button
             look="outlined"
             icon="check"
             label={endings.allClear.open}
-            onPress={() => setSheet("allClear")}
+            onPress={() => setSheet({ ending: "allClear" })}
           />
         </>
       )}
@@ -84,11 +100,13 @@ export function AlertControlScreen({
           look="text"
           icon="undo"
           label={endings.withdrawn.open}
-          onPress={() => setSheet("withdrawn")}
+          onPress={() => setSheet({ ending: "withdrawn" })}
         />
       )}
-      {sheet === "update" && <UpdateSheet post={post} alert={alert} onClose={close} />}
-      {sheet && sheet !== "update" && <EndingSheet post={post} ending={sheet} onClose={close} />}
+      {sheet?.ending && <EndingSheet post={post} ending={sheet.ending} onClose={close} />}
+      {sheet && !sheet.ending && (
+        <UpdateSheet post={post} alert={alert} order={sheet.order} onClose={close} />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { SendSheet } from "../../components/SendSheet";
 import { TextField } from "../../components/TextField";
 import { useSending } from "../../hooks/useSending";
 import { strings } from "../../i18n/en";
+import { startOf } from "../../utils/alertStarts";
 import { showToast } from "../../utils/toast";
 
 export type Ending = keyof typeof strings.sending.endings;
@@ -24,7 +25,8 @@ interface EndingSheetProps {
 
 export function EndingSheet({ post, ending, onClose }: EndingSheetProps): ReactElement {
   const words = strings.sending.endings[ending];
-  const [defaultValues] = useState(() => ({ key: "", text: words.text }));
+  const fitting = ending === "allClear" ? startOf(post.title)?.allClear : undefined;
+  const [defaultValues] = useState({ key: "", text: fitting ?? words.text });
   const form = useForm({ resolver: zodResolver(endingSchema), defaultValues });
   const sending = useSending(form, {
     draftId: `alert-${ending}-${post.id}`,

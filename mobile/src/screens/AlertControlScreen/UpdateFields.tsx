@@ -7,6 +7,7 @@ import { SeverityField } from "../../components/SeverityField";
 import { TextField } from "../../components/TextField";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
+import { startOf, titleAt } from "../../utils/alertStarts";
 import { toWallTime } from "../../utils/wallTime";
 import type { UpdateDraft } from "./updateDraft";
 
@@ -21,15 +22,17 @@ interface UpdateFieldsProps {
 export function UpdateFields({ form, title, alert }: UpdateFieldsProps): ReactElement {
   const { control } = form;
   const { zone } = useClock();
-  const newSeverity = useWatch({ control, name: "severity" });
+  const [newSeverity, newTitle] = useWatch({ control, name: ["severity", "title"] });
   const severity = newSeverity ?? alert.severity;
 
   function changeSeverity(chosen: Severity): void {
     if (chosen === severity) return;
     const isNew = chosen !== alert.severity;
-    const typed = form.getValues("instructions");
     // The old advice is cleared, so that an order never leads with "Be ready".
-    form.setValue("instructions", isNew ? (typed ?? "") : typed || null, { shouldDirty: true });
+    const typed = form.getValues("instructions")?.replace(alert.instructions, "").trim() ?? "";
+    form.setValue("instructions", isNew ? typed : typed || null, { shouldDirty: true });
+    const fitting = titleAt(chosen, form.getValues("title") ?? title);
+    form.setValue("title", fitting === title ? null : fitting, { shouldDirty: true });
     if (chosen === "emergency") form.setValue("expiresAt", null);
     form.setValue("severity", isNew ? chosen : null, { shouldDirty: true });
   }
@@ -46,7 +49,11 @@ export function UpdateFields({ form, title, alert }: UpdateFieldsProps): ReactEl
             {...field}
             multiline
             label={words.instructions}
-            hint={newSeverity ? update.sayAgain : undefined}
+            hint={
+              newSeverity
+                ? (field.value && startOf(newTitle ?? title)?.hint) || update.sayAgain
+                : undefined
+            }
             value={field.value ?? alert.instructions}
           />
         )}

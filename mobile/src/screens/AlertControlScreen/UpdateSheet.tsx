@@ -13,7 +13,7 @@ import { useClock } from "../../context/ClockProvider";
 import { useSending } from "../../hooks/useSending";
 import { strings } from "../../i18n/en";
 import { showToast } from "../../utils/toast";
-import { afterUpdate, blankUpdate, updateDraftSchema } from "./updateDraft";
+import { afterUpdate, blankUpdate, type UpdateDraft, updateDraftSchema } from "./updateDraft";
 import { UpdateFields } from "./UpdateFields";
 
 const words = strings.sending.update;
@@ -21,15 +21,17 @@ const words = strings.sending.update;
 interface UpdateSheetProps {
   post: Post;
   alert: AlertState;
+  /** The update to start from, when it raises an evacuation alert to an order. */
+  order?: UpdateDraft;
   onClose: () => void;
 }
 
-export function UpdateSheet({ post, alert, onClose }: UpdateSheetProps): ReactElement {
+export function UpdateSheet({ post, alert, order, onClose }: UpdateSheetProps): ReactElement {
   const { zone } = useClock();
-  const [defaultValues] = useState(blankUpdate);
+  const [defaultValues] = useState(order ?? blankUpdate);
   const form = useForm({ resolver: zodResolver(updateDraftSchema(zone)), defaultValues });
   const sending = useSending(form, {
-    draftId: `alert-update-${post.id}`,
+    draftId: `alert-${order ? "order" : "update"}-${post.id}`,
     deliver: (input, key) => updateAlert(post.id, input, key),
     onSent() {
       onClose();
@@ -38,23 +40,22 @@ export function UpdateSheet({ post, alert, onClose }: UpdateSheetProps): ReactEl
   });
   const { reviewed } = sending;
 
-  if (reviewed) {
-    return (
-      <SendSheet isDangerous title={words.confirm} sendLabel={words.send} sending={sending}>
-        <AudienceReach groupIds={post.audienceGroupIds} />
-        <AppText variant="strong">{reviewed.text}</AppText>
-        <AlertPreview title={reviewed.title ?? post.title} alert={afterUpdate(alert, reviewed)} />
-      </SendSheet>
-    );
-  }
   return (
     <BottomSheet
-      title={words.open}
+      title={order ? words.raise : words.open}
       onClose={onClose}
       footer={<Button label={strings.sending.review} onPress={sending.review} />}
     >
-      <NotSent failure={sending.failure} />
+      {!reviewed && <NotSent failure={sending.failure} />}
       <UpdateFields form={form} title={post.title} alert={alert} />
+      {/* Inside this sheet, since iOS will not present one modal while another is leaving. */}
+      {reviewed && (
+        <SendSheet isDangerous title={words.confirm} sendLabel={words.send} sending={sending}>
+          <AudienceReach groupIds={post.audienceGroupIds} />
+          <AppText variant="strong">{reviewed.text}</AppText>
+          <AlertPreview title={reviewed.title ?? post.title} alert={afterUpdate(alert, reviewed)} />
+        </SendSheet>
+      )}
     </BottomSheet>
   );
 }

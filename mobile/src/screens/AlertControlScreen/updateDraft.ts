@@ -8,7 +8,11 @@ import {
 } from "@tribal-news/contract";
 import type { WallTime } from "../../components/DateFields";
 import type { Sendable } from "../../hooks/useSending";
+import { strings } from "../../i18n/en";
+import { titleAt } from "../../utils/alertStarts";
 import { fromWallTime } from "../../utils/wallTime";
+
+const { update: words, startingTexts } = strings.sending;
 
 /** Null means untouched. It is not sent, so an old draft cannot undo a colleague's update. */
 export interface UpdateDraft extends Sendable {
@@ -29,6 +33,20 @@ export const blankUpdate = (): UpdateDraft => ({
   area: null,
   expiresAt: null,
 });
+
+/** The update that turns an evacuation alert into an order. Null for any other alert. */
+export function orderUpdate(title: string): UpdateDraft | null {
+  const orderTitle = titleAt("emergency", title);
+  if (orderTitle === title) return null;
+  const { instructions } = startingTexts.evacuationOrder;
+  return {
+    ...blankUpdate(),
+    text: words.raised,
+    severity: "emergency",
+    title: orderTitle,
+    instructions,
+  };
+}
 
 export function updateDraftSchema(zone: Zone): z.ZodType<AlertUpdateInput, UpdateDraft> {
   return z.preprocess((draft: UpdateDraft, context) => {

@@ -18,20 +18,20 @@ import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { shared } from "../../styles/shared";
 import { showToast } from "../../utils/toast";
-import { alertDraftSchema, blankAlert } from "./alertDraft";
+import { alertDraftSchema, blankAlert, hasOwnWords, startedAlert } from "./alertDraft";
+import { styles } from "./AlertEditorScreen.styles";
 import { AlertFields } from "./AlertFields";
+import { AlreadyInEffect } from "./AlreadyInEffect";
 import { type StartingText, StartingTexts } from "./StartingTexts";
 
 const words = strings.sending.editor;
 
-type EditorProps = Pick<ScreenProps<"AlertEditor">, "navigation"> & { onDiscarded: () => void };
-
-function Editor({ navigation, onDiscarded }: EditorProps): ReactElement {
+export function AlertEditorScreen({ navigation }: ScreenProps<"AlertEditor">): ReactElement {
   const { zone } = useClock();
   const [defaultValues] = useState(blankAlert);
   const [isDiscarding, setDiscarding] = useState(false);
   const form = useForm({ resolver: zodResolver(alertDraftSchema(zone)), defaultValues });
-  const isStarted = useWatch({ control: form.control, name: "isStarted" });
+  const [isStarted, title] = useWatch({ control: form.control, name: ["isStarted", "title"] });
   const sending = useSending(form, {
     draftId: "alert",
     deliver: sendAlert,
@@ -41,13 +41,19 @@ function Editor({ navigation, onDiscarded }: EditorProps): ReactElement {
     },
   });
   const { reviewed, failure } = sending;
+  const photoCount = reviewed?.imageKeys?.length ?? 0;
 
-  function start({ title, severity, instructions }: StartingText): void {
-    const asTyped = { shouldDirty: true };
-    form.setValue("title", title, asTyped);
-    form.setValue("alert.severity", severity, asTyped);
-    form.setValue("alert.instructions", instructions, asTyped);
-    form.setValue("isStarted", true, asTyped);
+  const start = (text: StartingText): void =>
+    form.reset(startedAlert(text), { keepDefaultValues: true });
+
+  function startAgain(): void {
+    setDiscarding(false);
+    void sending.startAgain();
+  }
+
+  function updateInstead(id: string): void {
+    if (!hasOwnWords(form.getValues())) startAgain();
+    navigation.replace("AlertControl", { id });
   }
 
   if (!isStarted) {
@@ -63,28 +69,26 @@ function Editor({ navigation, onDiscarded }: EditorProps): ReactElement {
       title={words.title}
       footer={<Button look="danger" label={strings.sending.review} onPress={sending.review} />}
     >
-      <View style={shared.wrap}>
-        <View style={shared.fill}>
+      <View style={[shared.wrap, styles.status]}>
+        <View style={shared.shrink}>
           <Pill tone="caution" label={strings.sending.notSent} />
         </View>
-        <Button look="text" label={words.startAgain} onPress={() => setDiscarding(true)} />
+        <Button
+          look="text"
+          label={words.startAgain}
+          onPress={() => (hasOwnWords(form.getValues()) ? setDiscarding(true) : startAgain())}
+        />
       </View>
-      {Boolean(failure) && !reviewed && (
-        <>
-          <NotSent failure={failure} />
-          <Button
-            look="outlined"
-            label={words.seeAlerts}
-            onPress={() => navigation.navigate("AlertList")}
-          />
-        </>
-      )}
+      {!reviewed && <NotSent failure={failure} />}
+      <AlreadyInEffect title={title} onOpen={updateInstead} />
       <AlertFields control={form.control} />
       <Notice icon="clock" text={words.howSoon} />
       {reviewed?.alert && (
         <SendSheet isDangerous title={words.confirm} sendLabel={words.send} sending={sending}>
           <AudienceReach groupIds={reviewed.audienceGroupIds} />
           <AlertPreview title={reviewed.title} alert={reviewed.alert} />
+          {reviewed.body ? <AppText>{reviewed.body}</AppText> : null}
+          {photoCount > 0 && <AppText tone="secondary">{words.photos(photoCount)}</AppText>}
         </SendSheet>
       )}
       {isDiscarding && (
@@ -92,19 +96,12 @@ function Editor({ navigation, onDiscarded }: EditorProps): ReactElement {
           isDangerous
           title={words.startAgainTitle}
           confirmLabel={words.deleteDraft}
-          onConfirm={() => sending.discard().then(onDiscarded)}
+          onConfirm={startAgain}
           onClose={() => setDiscarding(false)}
         >
           <AppText>{words.startAgainNote}</AppText>
         </ConfirmSheet>
       )}
     </Screen>
-  );
-}
-
-export function AlertEditorScreen({ navigation }: ScreenProps<"AlertEditor">): ReactElement {
-  const [attempt, setAttempt] = useState(0);
-  return (
-    <Editor key={attempt} navigation={navigation} onDiscarded={() => setAttempt(attempt + 1)} />
   );
 }

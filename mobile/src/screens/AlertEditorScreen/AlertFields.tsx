@@ -9,7 +9,8 @@ import { PhotosField } from "../../components/PhotosField";
 import { SeverityField } from "../../components/SeverityField";
 import { TextField } from "../../components/TextField";
 import { strings } from "../../i18n/en";
-import type { AlertDraft } from "./alertDraft";
+import { startOf } from "../../utils/alertStarts";
+import { type AlertDraft, lacksName, lacksRoad } from "./alertDraft";
 
 const words = strings.sending.fields;
 
@@ -18,17 +19,35 @@ export function AlertFields({
 }: {
   control: Control<AlertDraft, unknown, PostInput>;
 }): ReactElement {
-  const [severity, groupIds] = useWatch({ control, name: ["alert.severity", "audienceGroupIds"] });
+  const [title, severity, groupIds] = useWatch({
+    control,
+    name: ["title", "alert.severity", "audienceGroupIds"],
+  });
   return (
     <>
       <Bound control={control} name="title">
-        {(field) => <TextField label={words.title} {...field} />}
+        {(field) => (
+          <TextField
+            label={words.title}
+            hint={lacksName(title) && !field.error ? words.namePerson : undefined}
+            {...field}
+          />
+        )}
       </Bound>
       <Bound control={control} name="alert.instructions">
-        {(field) => <TextField multiline label={words.instructions} {...field} />}
+        {(field) => (
+          <TextField multiline label={words.instructions} hint={startOf(title)?.hint} {...field} />
+        )}
       </Bound>
       <Bound control={control} name="alert.area">
-        {(field) => <TextField label={words.area} hint={words.areaHint} {...field} />}
+        {(field) => (
+          <TextField
+            {...(lacksRoad(title)
+              ? { label: words.road }
+              : { label: words.area, hint: words.areaHint })}
+            {...field}
+          />
+        )}
       </Bound>
       <Bound control={control} name="alert.severity">
         {(field) => <SeverityField {...field} />}

@@ -8,6 +8,7 @@ import { Touchable } from "../../components/Touchable";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
+import { standingPill } from "../../utils/standingPill";
 import { capitalised, formatAgo } from "../../utils/when";
 import { styles } from "./InboxScreen.styles";
 
@@ -16,9 +17,9 @@ const words = strings.inbox;
 function kindOf({ alert, topic }: InboxItem): PillProps {
   if (!alert) return { label: strings.accounts.me.topics[topic] };
   if (!alert.latest) return { label: words.overtaken, icon: "history" };
-  if (!alert.inEffect) return { label: words.ended, icon: "check" };
-  const tone = alert.severity === "emergency" ? "emergency" : "caution";
-  return { label: words.severities[alert.severity], icon: "exclamation-triangle", tone };
+  // No tick, since a withdrawal does not say that anyone is safe.
+  if (!alert.inEffect) return { label: words.ended };
+  return standingPill({ severity: alert.severity, ending: null });
 }
 
 interface InboxCardProps {

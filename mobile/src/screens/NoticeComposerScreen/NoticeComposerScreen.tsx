@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { TOPICS } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { sendNotice } from "../../api/notices";
 import { AppText } from "../../components/AppText";
 import { AudienceField } from "../../components/AudienceField";
@@ -36,6 +36,7 @@ export function NoticeComposerScreen({ navigation }: ScreenProps<"NoticeComposer
   const form = useForm({ resolver: zodResolver(noticeDraftSchema), defaultValues });
   const { control } = form;
   const isForOne = useWatch({ control, name: "isForOne" });
+  const person = useController({ control, name: "person" }).field;
   const sending = useSending(form, {
     draftId: "notice",
     deliver: sendNotice,
@@ -61,7 +62,7 @@ export function NoticeComposerScreen({ navigation }: ScreenProps<"NoticeComposer
       </Bound>
       {isForOne ? (
         <Bound key="person" control={control} name="userId">
-          {(field) => <PersonField label={words.person} {...field} />}
+          {(field) => <PersonField label={words.person} kept={person} {...field} />}
         </Bound>
       ) : (
         <Bound key="groups" control={control} name="audienceGroupIds">
@@ -73,8 +74,8 @@ export function NoticeComposerScreen({ navigation }: ScreenProps<"NoticeComposer
       </Bound>
       {reviewed && (
         <SendSheet title={words.confirm} sendLabel={words.send} sending={sending}>
-          {reviewed.userId ? (
-            <Notice icon="user" text={words.onlyPerson} />
+          {reviewed.userId && person.value ? (
+            <Notice icon="user" text={words.onlyPerson(person.value.name, person.value.email)} />
           ) : (
             <AudienceReach groupIds={reviewed.audienceGroupIds} />
           )}
