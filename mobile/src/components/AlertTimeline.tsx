@@ -1,5 +1,5 @@
 import type { AlertState } from "@tribal-news/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useClock } from "../context/ClockProvider";
 import { strings } from "../i18n/en";
@@ -10,7 +10,12 @@ import { capitalised, formatMoment } from "../utils/when";
 import { lookOf } from "./alertLook";
 import { styles } from "./AlertTimeline.styles";
 import { AppText } from "./AppText";
+import { Button } from "./Button";
 import { Icon } from "./Icon";
+
+// An advisory can gather updates for months, and the notice itself is below them.
+const FIRST_SHOWN = 6;
+const MORE_SHOWN = 50;
 
 interface AlertTimelineProps {
   alert: AlertState;
@@ -20,6 +25,7 @@ interface AlertTimelineProps {
 /** Nothing, until something has happened since the alert was sent. */
 export function AlertTimeline({ alert, sentAt }: AlertTimelineProps): ReactElement | null {
   const clock = useClock();
+  const [shown, setShown] = useState(FIRST_SHOWN);
   const steps = stepsOf(alert, sentAt);
   if (steps.length === 1) return null;
   return (
@@ -28,7 +34,7 @@ export function AlertTimeline({ alert, sentAt }: AlertTimelineProps): ReactEleme
         {strings.alerts.updates}
       </AppText>
       <View role="list">
-        {steps.map((step, index) => (
+        {steps.slice(0, shown).map((step, index) => (
           <View key={step.key} role="listitem" style={styles.step}>
             <View style={styles.rail}>
               <Icon name={lookOf(step).icon} size={16} tone={lookOf(step).accent} />
@@ -43,6 +49,13 @@ export function AlertTimeline({ alert, sentAt }: AlertTimelineProps): ReactEleme
           </View>
         ))}
       </View>
+      {steps.length > shown && (
+        <Button
+          look="text"
+          label={strings.alerts.earlierUpdates}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
     </View>
   );
 }
