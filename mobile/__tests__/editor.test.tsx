@@ -1,6 +1,17 @@
+import { http } from "../src/api/http";
 import { countUnsentWork } from "../src/store/unsentWork";
 import { fromWallTime, toWallTime } from "../src/utils/wallTime";
-import { goTo, openApp, press, reopenApp, screen, startStandIn, type } from "./support/app";
+import {
+  goTo,
+  openApp,
+  press,
+  reopenApp,
+  screen,
+  setSignal,
+  startStandIn,
+  type,
+  waitFor,
+} from "./support/app";
 
 const NEWS = { category: "news", body: "", audienceGroupIds: [], status: "published" };
 
@@ -98,6 +109,93 @@ test("cancelling an event names the pin it takes, notifies again and moves nothi
     eventEnd,
   });
   expect((await admin.get("/notifications")).items).toHaveLength(1);
+});
+
+test("a press release, and a post that opens a form", async () => {
+  const { admin, posts } = await openEditor();
+  const form = await admin.post("/admin/forms", {
+    title: "Jacket order",
+    fields: [{ key: "name", label: "Your name", type: "text", required: true }],
+    requiresSignature: false,
+    audienceGroupIds: [],
+    open: false,
+  });
+  await type("Title", "Treaty signed");
+  await press("Press release", "checkbox");
+  await press("Everyone", "radio");
+  await publish();
+  await listed(/^Treaty signed, Published, Press release/);
+
+  await press("New post");
+  await type("Title", "Order a jacket");
+  await press("Press release", "checkbox");
+  await press("Form", "radio");
+  await press("Everyone", "radio");
+  await press("Publish");
+  await screen.findByText(/^Choose the form/);
+  await screen.findByText("Closed to answers");
+  await press("Jacket order", "radio");
+  await publish();
+  await listed(/^Order a jacket, Published, Form/);
+  expect(await posts()).toMatchObject([
+    { category: "form", kind: "standard", formId: form.id },
+    { category: "news", kind: "pressRelease", formId: null },
+  ]);
+});
+
+test("an edit is found and carried on after a restart with no signal, and undoes no colleague's", async () => {
+  const { standIn, admin, stored } = await openEditor({ title: "Feast", body: "At noon." });
+  await type("Text", "At six.");
+  await admin.patch(`/admin/posts/${stored.id}`, { title: "Winter feast" });
+  await setSignal(standIn, false);
+  await reopenApp();
+  await goTo("PostList");
+  await press(/^Feast, Changes not sent yet/);
+  await screen.findByDisplayValue("At six.");
+  await type("Text", "At six, in the gym.");
+  await press("Save changes");
+  await screen.findByText("Publishing needs a signal");
+
+  await setSignal(standIn, true);
+  await press("Publish changes");
+  await listed(/^Winter feast, Published/);
+  await waitFor(() => expect(screen.queryByText("Changes not sent yet")).toBeNull());
+  expect((await admin.get(`/admin/posts/${stored.id}`)).body).toBe("At six, in the gym.");
+});
+
+test("a colleague's newer text is replaced only after a warning", async () => {
+  const { admin, stored } = await openEditor({ title: "Feast", body: "At noon." });
+  const storedText = async () => (await admin.get(`/admin/posts/${stored.id}`)).body;
+  await type("Text", "At six.");
+  await admin.patch(`/admin/posts/${stored.id}`, { body: "At noon, in the gym." });
+  await press("Save changes");
+  await press("Publish changes");
+  await screen.findByText(/Someone else changed this/);
+  expect(await storedText()).toBe("At noon, in the gym.");
+
+  await press("Save changes");
+  await press("Publish changes");
+  await listed(/^Feast, Published/);
+  expect(await storedText()).toBe("At six.");
+});
+
+test("what is typed while a save is on its way is kept", async () => {
+  const { posts } = await openEditor();
+  await type("Title", "Fish camp");
+  await press("Everyone", "radio");
+  let letThrough;
+  const signal = new Promise((resolve) => (letThrough = resolve));
+  const { post } = http;
+  const slow = jest
+    .spyOn(http, "post")
+    .mockImplementation((...call) => signal.then(() => post(...call)));
+  await press("Save draft");
+  await type("Text", "Bring a knife.");
+  slow.mockRestore();
+  letThrough();
+  await press(/^Fish camp, Changes not sent yet/);
+  await screen.findByDisplayValue("Bring a knife.");
+  expect(await posts()).toMatchObject([{ title: "Fish camp", body: "" }]);
 });
 
 test("archiving a live post asks first", async () => {

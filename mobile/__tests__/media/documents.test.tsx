@@ -6,6 +6,8 @@ import { startActivityAsync } from "expo-intent-launcher";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { alertsQuery } from "../../src/api/feed";
+import { serverCache } from "../../src/api/serverCache";
 import { DocumentPanel } from "../../src/components/DocumentPanel";
 import { PhotoGallery } from "../../src/components/PhotoGallery";
 import { signOut } from "../../src/store/account";
@@ -100,6 +102,7 @@ test("a download goes once its post is withdrawn", async () => {
   screen.unmount();
   await withdraw();
   await mount(<DocumentPanel file={file} />);
+  await serverCache.fetchQuery(alertsQuery);
   await waitFor(() => expect(filesOnPhone()).toEqual([]));
   await press("Download");
   expect(await screen.findByText(FAILED)).toBeOnTheScreen();

@@ -7,10 +7,10 @@ import { http } from "../api/http";
 import { POST_KEY } from "../api/posts";
 import { serverCache } from "../api/serverCache";
 import { useConnection } from "./connection";
-import { dropWithdrawnFiles } from "./withdrawnFiles";
 import { useSession } from "./session";
 import { doubtEveryList, makeRoomFor, stockUp } from "./stock";
 import { changeCachedPosts, checkCachedPosts, dropPosts } from "./withdrawals";
+import { dropWithdrawnFiles } from "./withdrawnFiles";
 
 /** Posts that are known to have changed, each with the time from which a copy of it is good. */
 const changed = new Map<string, number>();
@@ -74,7 +74,6 @@ export function watchPosts(): () => void {
       syncSoon();
     }),
   ];
-  syncSoon();
   return () => {
     isStopped = true;
     syncSoon.cancel();

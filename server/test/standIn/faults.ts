@@ -3,6 +3,7 @@ const REFUSALS = {
   403: { code: "forbidden", message: "Your account is not allowed to do this." },
   422: { code: "invalid", message: "The server did not accept this." },
   500: { code: "server_error", message: "Something went wrong on the server. Try again." },
+  503: { code: "unavailable", message: "The server cannot reach its database." },
 };
 
 /**
