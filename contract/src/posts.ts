@@ -115,6 +115,8 @@ export const postInputSchema = writablePost.superRefine((post, context) => {
 export const postChangesSchema = writablePost.partial().extend({
   /** Tells the audience once more, as when an event is moved or cancelled. */
   notifyAgain: z.boolean().optional(),
+  /** The text that the editor started from. With it, a colleague's newer text is not overwritten. */
+  replaces: z.object({ title: z.string(), body: z.string() }).partial().optional(),
 });
 export type PostChanges = z.infer<typeof postChangesSchema>;
 

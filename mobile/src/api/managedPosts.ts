@@ -30,8 +30,16 @@ export interface Attempts {
   versions: [PostChanges, ...PostChanges[]];
 }
 
-export function changePost(id: string, { key, versions }: Attempts): Promise<Post> {
-  return http.patch(`/admin/posts/${id}`, versions[0], `${key}-${versions.length}`);
+export function changePost(
+  id: string,
+  { key, versions }: Attempts,
+  replaces?: PostChanges["replaces"],
+): Promise<Post> {
+  return http.patch(
+    `/admin/posts/${id}`,
+    { ...versions[0], replaces },
+    `${key}-${versions.length}`,
+  );
 }
 
 /** The newest version is stored only if the key is unused; older ones can then only find their post. */

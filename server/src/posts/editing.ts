@@ -11,7 +11,7 @@ import { type Account, checkGroupsExist } from "../audience";
 import { loadCommunity } from "../community/queries";
 import type { Tx } from "../db/schema";
 import type { PostRow } from "../db/tables/posts";
-import { invalid } from "../http/refusal";
+import { invalid, Refusal } from "../http/refusal";
 import { type Attachment, holdFiles, releaseFiles } from "../media/holds";
 import { composeRow } from "./compose";
 import { loadPost, loadStoredPost } from "./queries";
@@ -80,6 +80,16 @@ function layOver(post: Post, changes: PostChanges): PostInput {
   return data;
 }
 
+function checkTextIsUnchanged(post: Post, { replaces, ...changes }: PostChanges): void {
+  const message = "Someone else changed this while you were editing. Save again to replace theirs.";
+  const clashes = (["title", "body"] as const).filter((field) =>
+    [replaces?.[field], changes[field]].every((text) => text !== undefined && text !== post[field]),
+  );
+  if (clashes.length === 0) return;
+  const fields = Object.fromEntries(clashes.map((field) => [field, message]));
+  throw new Refusal(409, "edited_elsewhere", message, fields);
+}
+
 export async function changePost(
   tx: Tx,
   account: Account,
@@ -88,7 +98,9 @@ export async function changePost(
 ): Promise<Post> {
   const now = Date.now();
   await catchUp(tx, now);
-  const input = layOver(await loadPost(tx, id), changes);
+  const post = await loadPost(tx, id);
+  checkTextIsUnchanged(post, changes);
+  const input = layOver(post, changes);
   const before = await loadStoredPost(tx, id);
   return writePost(tx, account, input, { now, before, notifyAgain: changes.notifyAgain });
 }

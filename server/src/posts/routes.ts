@@ -64,8 +64,11 @@ export const postRoutes: Routes = async (app) => {
     { schema: { params: idParamsSchema, body: postChangesSchema, response } },
     // A repeat of `notifyAgain` must not notify twice, so this honours a key too.
     (request) =>
-      writeOnce(request, (tx) =>
-        changePost(tx, accountOf(request), request.params.id, request.body),
+      writeOnce(
+        request,
+        (tx) => changePost(tx, accountOf(request), request.params.id, request.body),
+        // An editor that was reopened starts from newer text, yet repeats the same change.
+        { ...request.body, replaces: undefined },
       ),
   );
 

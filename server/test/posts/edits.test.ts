@@ -79,6 +79,25 @@ test("two administrators' edits to different fields both stay, and the author to
   ]);
 });
 
+test("an edit that names the text it replaces does not overwrite a colleague's newer text", async () => {
+  const { admin, edit, refusalOf } = await office();
+  const post = await admin.publish();
+  const replaces = { title: post.title, body: post.body };
+  await edit(post, { body: "Theirs", replaces });
+  expect(await refusalOf(post, { title: "Mine", body: "Mine", replaces })).toEqual([409, "body"]);
+  expect(await edit(post, { title: "Mine", replaces })).toMatchObject({ body: "Theirs" });
+});
+
+test("an edit repeated under its key notifies once, even from a reopened editor", async () => {
+  const { admin, inboxSize } = await office();
+  const post = await admin.publish();
+  for (const body of [post.body, "Postponed."]) {
+    const changes = { body: "Postponed.", notifyAgain: true, replaces: { body } };
+    await admin.patch(`/admin/posts/${post.id}`, changes, { "idempotency-key": "one" });
+  }
+  expect(await inboxSize()).toBe(1);
+});
+
 test("an edit is checked together with the stored post, and a refusal changes nothing", async () => {
   const { admin, refusalOf } = await office();
   const post = await publishFullEvent(admin);

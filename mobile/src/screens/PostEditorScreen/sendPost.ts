@@ -1,5 +1,6 @@
 import type { Post, PostChanges, PostInput, Zone } from "@tribal-news/contract";
 import { randomUUID } from "expo-crypto";
+import { CallFailure } from "../../api/failure";
 import { type Attempts, changePost, createPost } from "../../api/managedPosts";
 import { changedValues } from "../../hooks/useKeptDraft";
 import { type PostForm, readValues, valuesOf } from "./postValues";
@@ -20,6 +21,21 @@ function withVersion(attempts: Attempts | null, version: PostChanges): Attempts 
   return { ...attempts, versions: [version, ...attempts.versions] };
 }
 
+/** Only the first version is guarded: a later one may follow the person's own, or the warning. */
+async function changeOrWarn(form: PostForm, stored: Post, attempts: Attempts): Promise<Post> {
+  const [version, ...older] = attempts.versions;
+  if (older.length > 0) return changePost(stored.id, attempts);
+  const body = version.body === undefined ? undefined : stored.body;
+  try {
+    return await changePost(stored.id, attempts, { title: stored.title, body });
+  } catch (error) {
+    if (error instanceof CallFailure && error.code === "edited_elsewhere") {
+      form.setValue("attempts", { ...attempts, versions: [version, version] });
+    }
+    throw error;
+  }
+}
+
 export function sendPost(
   form: PostForm,
   input: PostInput,
@@ -35,5 +51,5 @@ export function sendPost(
     : input;
   const attempts = withVersion(earlier, version);
   form.setValue("attempts", attempts);
-  return stored ? changePost(stored.id, attempts) : createPost(attempts);
+  return stored ? changeOrWarn(form, stored, attempts) : createPost(attempts);
 }
