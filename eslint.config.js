@@ -10,6 +10,16 @@ const SOURCE = [
   "mobile/*.tsx",
 ];
 
+// Node and Chromium have these, so no test would notice that Hermes or React Native lacks them.
+const NOT_ON_PHONES = [
+  ...["toSorted", "groupBy", "withResolvers", "fromAsync", "throwIfAborted"].map((property) => ({
+    property,
+  })),
+  ...["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat", "DisplayNames"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+].map((name) => ({ ...name, message: "Do not count on this on a phone." }));
+
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "**/.cache/", "data/", "test-results/"]),
   expo,
@@ -45,6 +55,14 @@ export default defineConfig([
           message: "Only device/ knows the platform.",
         },
       ],
+    },
+  },
+  {
+    files: ["contract/src/**/*.ts", "mobile/src/**/*.{ts,tsx}"],
+    ignores: ["**/*.web.{ts,tsx}"],
+    rules: {
+      "no-restricted-properties": ["error", ...NOT_ON_PHONES],
+      "no-restricted-globals": ["error", "crypto", "Buffer", "document", "localStorage", "window"],
     },
   },
   // Jest hoists mock factories above imports, so they must use `require`.

@@ -1,5 +1,7 @@
+const { stored } = require("expo-file-system");
+
 module.exports = {
   shareAsync: jest.fn(async (uri) => {
-    if (!uri.startsWith("file://")) throw new Error("Only local file URLs are supported");
+    if (!stored.has(uri)) throw new Error("Only a file on the phone can be shared");
   }),
 };

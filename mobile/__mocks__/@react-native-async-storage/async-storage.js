@@ -28,8 +28,8 @@ module.exports = {
     const before = new Map(items);
     for (const [key, value] of pairs) items.set(key, value);
     if (bytesUsed() <= TOTAL_BYTES) return;
-    for (const [key] of pairs)
-      before.has(key) ? items.set(key, before.get(key)) : items.delete(key);
+    items.clear();
+    for (const [key, value] of before) items.set(key, value);
     throw new Error("database or disk is full");
   },
   multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
