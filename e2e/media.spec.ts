@@ -146,6 +146,10 @@ test("restricted photos show in a gallery, zoom on the full screen, and stay wit
   await button(page, "Zoom in").click();
   expect((await large.boundingBox()).width).toBeCloseTo(390 * 1.6, 0);
   await button(page, "Zoom out").click();
+  for (const scale of [2.5, 1]) {
+    await page.mouse.dblclick(200, 400);
+    await expect.poll(async () => (await large.boundingBox()).width).toBeCloseTo(390 * scale, 0);
+  }
   await page.mouse.move(300, 400);
   await page.mouse.down();
   await page.mouse.move(100, 400, { steps: 4 });

@@ -6,8 +6,8 @@ import type { ZoomableProps } from "./Zoomable.types";
 
 const DOUBLE_TAP_MILLIS = 300;
 const TAP_SLOP = 10;
-// Stops the browser from zooming or scrolling the page under the fingers.
-const OWNS_TOUCHES: object = { touchAction: "none" };
+// Stops the browser from zooming, scrolling or selecting the page under the fingers.
+const OWNS_TOUCHES: object = { touchAction: "none", userSelect: "none" };
 
 type Grip = { x: number; y: number; spread: number } | null;
 
