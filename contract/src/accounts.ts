@@ -1,4 +1,4 @@
-import { idSchema, pageQuerySchema } from "./common";
+import { blankAsUnset, idSchema, pageQuerySchema } from "./common";
 import { BUILT_IN_GROUPS, MAX_GROUPS } from "./groups";
 import { line, prose, visibleLength } from "./text";
 import { topicSchema } from "./topics";
@@ -111,7 +111,7 @@ export const pushTokenParamsSchema = z.object({
 
 export const peopleQuerySchema = pageQuerySchema.extend({
   q: line(254).optional(),
-  role: roleSchema.optional(),
+  role: blankAsUnset(roleSchema),
 });
 export type PeopleQuery = z.infer<typeof peopleQuerySchema>;
 

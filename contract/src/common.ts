@@ -9,8 +9,19 @@ export const idParamsSchema = z.object({ id: idSchema });
 const isInLivingMemory = (value: string): boolean => value >= "1900" && value < "2200";
 const YEAR_MESSAGE = "Check the year.";
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: "Give a valid date and time." })
+const INSTANT_MESSAGE = "Give a valid date and time with its zone, like 2027-07-10T18:00:00-04:00.";
+
+/** ISO 8601 may leave out the seconds and the offset's colon, and RFC 3339 may put a space for `T`. */
+const inFullForm = (instant: string): string =>
+  instant
+    .replace(/^(.{10}) /, "$1T")
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00")
+    .replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+
+export const instantSchema = z
+  .string(INSTANT_MESSAGE)
+  .overwrite(inFullForm)
+  .check(z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }))
   .refine(isInLivingMemory, YEAR_MESSAGE);
 export const daySchema = z.iso
   .date({ error: "Give a valid date." })
@@ -21,6 +32,13 @@ export const audienceSchema = z
   .array(idSchema, { error: "Choose who will see this." })
   .max(MAX_AUDIENCE_GROUPS)
   .overwrite((ids) => [...new Set(ids)]);
+
+/** A choice in a query string, where `?category=` means that none was made. */
+export function blankAsUnset<Choice extends z.ZodType>(
+  choice: Choice,
+): z.ZodOptional<z.ZodType<z.output<Choice> | undefined>> {
+  return z.preprocess((value) => (value === "" ? undefined : value), choice.optional()).optional();
+}
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(200).optional() });
 

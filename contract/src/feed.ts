@@ -1,5 +1,5 @@
-import { idSchema, pageOf, pageQuerySchema } from "./common";
-import { blankAsUnset, categorySchema, postSchema } from "./posts";
+import { blankAsUnset, idSchema, pageOf, pageQuerySchema } from "./common";
+import { categorySchema, postSchema } from "./posts";
 import { z } from "./zod";
 
 export const CAROUSEL_SIZE = 5;

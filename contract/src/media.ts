@@ -1,4 +1,4 @@
-import { idSchema } from "./common";
+import { blankAsUnset, idSchema } from "./common";
 import { z } from "./zod";
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
@@ -21,7 +21,7 @@ export const mediaParamsSchema = z.object({ key: mediaKeySchema });
 
 const WIDTH_MESSAGE = "Give the width as a whole number of pixels.";
 export const mediaQuerySchema = z.object({
-  width: z.coerce.number(WIDTH_MESSAGE).int(WIDTH_MESSAGE).min(1, WIDTH_MESSAGE).optional(),
+  width: blankAsUnset(z.coerce.number(WIDTH_MESSAGE).int(WIDTH_MESSAGE).min(1, WIDTH_MESSAGE)),
 });
 
 export const storedFileSchema = z.object({

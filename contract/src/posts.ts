@@ -1,5 +1,12 @@
 import { alertInputSchema, alertSchema, EMERGENCY_NEVER_EXPIRES, titleSchema } from "./alerts";
-import { audienceSchema, daySchema, idSchema, instantSchema, pageQuerySchema } from "./common";
+import {
+  audienceSchema,
+  blankAsUnset,
+  daySchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from "./common";
 import { mediaKeySchema, pictureSchema, storedFileSchema } from "./media";
 import { line, prose } from "./text";
 import { type Topic, topicSchema } from "./topics";
@@ -119,13 +126,6 @@ export const postChangesSchema = writablePost.partial().extend({
   replaces: z.object({ title: z.string(), body: z.string() }).partial().optional(),
 });
 export type PostChanges = z.infer<typeof postChangesSchema>;
-
-/** A choice in a query string, where `?category=` means that none was made. */
-export function blankAsUnset<Choice extends z.ZodType>(
-  choice: Choice,
-): z.ZodOptional<z.ZodType<z.output<Choice> | undefined>> {
-  return z.preprocess((value) => (value === "" ? undefined : value), choice.optional()).optional();
-}
 
 /** Here `published` means live, and `scheduled` published for a time that is still to come. */
 export const consolePostsQuerySchema = pageQuerySchema.extend({

@@ -1,4 +1,4 @@
-import { idSchema, pageQuerySchema } from "./common";
+import { blankAsUnset, idSchema, pageQuerySchema } from "./common";
 import { mediaKeySchema, storedFileSchema } from "./media";
 import { isBlankText, line, prose, visibleLength } from "./text";
 import { z } from "./zod";
@@ -56,8 +56,8 @@ export const requestAnswerSchema = z
 export type RequestAnswer = z.infer<typeof requestAnswerSchema>;
 
 export const receivedRequestsQuerySchema = pageQuerySchema.extend({
-  status: requestStatusSchema.optional(),
+  status: blankAsUnset(requestStatusSchema),
 });
 export const sentRequestsQuerySchema = pageQuerySchema.extend({
-  internal: z.stringbool().optional(),
+  internal: blankAsUnset(z.stringbool("Choose one of: true, false.")),
 });

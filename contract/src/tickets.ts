@@ -1,4 +1,4 @@
-import { idSchema, pageQuerySchema } from "./common";
+import { blankAsUnset, idSchema, pageQuerySchema } from "./common";
 import { mediaKeySchema, storedFileSchema } from "./media";
 import { line, prose } from "./text";
 import { z } from "./zod";
@@ -51,5 +51,5 @@ export const ticketInputSchema = messageInputSchema.extend({
 export type TicketInput = z.infer<typeof ticketInputSchema>;
 
 export const ticketQueueQuerySchema = pageQuerySchema.extend({
-  status: ticketStatusSchema.optional(),
+  status: blankAsUnset(ticketStatusSchema),
 });

@@ -17,6 +17,16 @@ async function office() {
   };
 }
 
+test("an instant is read in each of its usual spellings, and never without a zone", async () => {
+  const { event } = await office();
+  for (const start of ["2027-07-10T22:00Z", "2027-07-10T18:00-0400", "2027-07-10 18:00:00-04:00"]) {
+    expect((await event("Feast", start)).eventStart).toBe("2027-07-10T22:00:00.000Z");
+  }
+  for (const start of ["2027-07-10T18:00:00", "2027-07-10", "2027-02-30T18:00Z"]) {
+    await expect(event("Feast", start)).rejects.toThrow(/422.*with its zone/);
+  }
+});
+
 test("a moved event keeps its place and its old time, and can notify again", async () => {
   const { admin, at, edit, event } = await office();
   const feast = await event("Feast", "2027-04-01T01:00:00Z", { notify: true });
