@@ -11,6 +11,9 @@ function explain(error: NodeJS.ErrnoException): string {
   const detail = error.message || error.code;
   if (error.code === "EADDRINUSE") return `That port is in use. Set PORT to another. (${detail})`;
   if (error.syscall === "listen") return `Cannot listen there. Check HOST and PORT. (${detail})`;
+  if (error.code === "EACCES") {
+    return `This user may not use that file or folder. Check its owner, or choose another. (${detail})`;
+  }
   if (isDiskFull(error)) return `The disk is full. (${detail})`;
   if (isDatabaseUnreachable(error) || /^(28|3D)/.test(error.code ?? "")) {
     return `Cannot open the database. Check DATABASE_URL, and that it is running. (${detail})`;

@@ -3,6 +3,10 @@ import { z } from "@tribal-news/contract";
 
 const PORT_MESSAGE = "must be a whole number from 0 to 65535";
 
+// A bare "/" or "#" ends the host early, so that part of the password would be looked up as one.
+const hasWholePassword = (url: string): boolean => !/^\w+:\/\/[^/?#]*[/#][^?]*@/.test(url);
+const PASSWORD_MESSAGE = "needs its password percent-encoded: / is %2F, and # is %23";
+
 const environmentSchema = z
   .object({
     HOST: z.string().default("127.0.0.1"),
@@ -16,10 +20,13 @@ const environmentSchema = z
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+      .refine(hasWholePassword, PASSWORD_MESSAGE)
       .optional(),
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must start with https://" }).optional(),
     SMTP_URL: z
-      .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
+      .string()
+      .refine(hasWholePassword, { error: PASSWORD_MESSAGE, abort: true })
+      .check(z.url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" }))
       .optional(),
     MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
     TRUST_PROXY: z.stringbool("must be true or false").default(false),

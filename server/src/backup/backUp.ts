@@ -129,8 +129,8 @@ export async function backUp(
     await writeArchive(unfinished, counted());
     await moveDurably(unfinished, file);
   } finally {
-    await rm(unfinished, { force: true });
     await store.close();
+    await rm(unfinished, { force: true });
   }
   return result;
 }
