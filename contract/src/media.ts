@@ -12,7 +12,9 @@ export function pictureWidthFor(pixels: number): PictureWidth {
   return PICTURE_WIDTHS.find((width) => width >= pixels) ?? 1920;
 }
 
-export const FILE_TYPES = ["application/pdf", "image/jpeg", "image/png", "image/webp"] as const;
+export const PICTURE_TYPES = ["image/jpeg", "image/png", "image/webp"] as const;
+export const DOCUMENT_TYPES = ["application/pdf", "image/jpeg"] as const;
+export const FILE_TYPES = ["application/pdf", ...PICTURE_TYPES] as const;
 export type FileType = (typeof FILE_TYPES)[number];
 
 export const mediaKeySchema = idSchema;

@@ -1,6 +1,6 @@
 import { ENDED_ALERT_LINGERS, type Page, type Post } from "@tribal-news/contract";
 import { postVisibleTo, type Reader } from "../audience";
-import { after, PAGE_LIMIT, readCursor, toPage } from "../db/paging";
+import { pageFrom, readCursor, toPage } from "../db/paging";
 import type { Db } from "../db/schema";
 import { loadPosts } from "../posts/queries";
 import { inOrderOfUrgency, NEVER } from "./state";
@@ -25,10 +25,7 @@ export async function listSentAlerts(db: Db, cursor: string | undefined): Promis
     .selectFrom("posts")
     .select(["id", "alertEndsAt as at"])
     .where("alertEndsAt", "is not", null)
-    .where(after(readCursor(cursor), ["alertEndsAt", "id"]))
-    .orderBy("alertEndsAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT)
+    .$call(pageFrom(readCursor(cursor), ["alertEndsAt", "id"]))
     .$narrowType<{ at: number }>()
     .execute();
   const { items, nextCursor } = toPage(rows, (row) => row);

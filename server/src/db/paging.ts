@@ -1,5 +1,5 @@
 import { idSchema, type Page, PAGE_SIZE, type z } from "@tribal-news/contract";
-import { type Expression, sql, type SqlBool } from "kysely";
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from "kysely";
 import { invalid } from "../http/refusal";
 
 /** A place in a list that is ordered by a number (usually a time) and then by id. */
@@ -33,6 +33,22 @@ export function after(
 
 /** Read this many rows: the extra one shows whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+/** For `$call`: sorts a query by `columns`, and reads from `position` what `toPage` needs. */
+export function pageFrom(
+  position: Position | null,
+  columns: [at: string, id: string],
+  order: "asc" | "desc" = "desc",
+): <DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+) => SelectQueryBuilder<DB, Table, Row> {
+  return (query) =>
+    query
+      .where(after(position, columns, order))
+      .orderBy(sql.ref(columns[0]), order)
+      .orderBy(sql.ref(columns[1]), order)
+      .limit(PAGE_LIMIT);
+}
 
 export function toPage<Row>(rows: Row[], positionOf: (row: Row) => Position): Page<Row> {
   const items = rows.slice(0, PAGE_SIZE);

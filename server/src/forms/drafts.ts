@@ -11,7 +11,7 @@ import {
 import type { Account } from "../audience";
 import type { Db, Tables, Tx } from "../db/schema";
 import { conflict } from "../http/refusal";
-import { type Holder, holdFiles, releaseFiles } from "../media/holds";
+import { type Holder, releaseFiles, replaceFiles } from "../media/holds";
 import { loadMedia } from "../media/queries";
 
 interface StoredDraft {
@@ -94,13 +94,7 @@ export async function saveDraft(
     .execute();
 
   const holder: Holder = { type: "draft", id, ownerId: account.id };
-  const attachments = attachmentsIn(form.fields, answers);
-  await holdFiles(tx, account, holder, attachments);
-  await releaseFiles(
-    tx,
-    holder,
-    attachments.map(({ key }) => key),
-  );
+  await replaceFiles(tx, account, holder, attachmentsIn(form.fields, answers));
   return toDraft(tx, account.id, form, { ...columns, answers });
 }
 

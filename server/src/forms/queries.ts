@@ -7,7 +7,7 @@ import {
 } from "@tribal-news/contract";
 import type { ExpressionOrFactory, Selectable, SqlBool } from "kysely";
 import { type Account, ANY_ACCOUNT, audienceKeys, groupIdsOf } from "../audience";
-import { after, PAGE_LIMIT, type Position, toPage } from "../db/paging";
+import { pageFrom, type Position, toPage } from "../db/paging";
 import type { Db, Tables } from "../db/schema";
 import { conflict, notFound } from "../http/refusal";
 
@@ -48,10 +48,7 @@ async function readPage(
     .selectFrom("forms")
     .selectAll()
     .where(filter)
-    .where(after(from, ["createdAt", "id"]))
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT)
+    .$call(pageFrom(from, ["createdAt", "id"]))
     .execute();
   const { items, nextCursor } = toPage(rows, ({ createdAt, id }) => ({ at: createdAt, id }));
   return { items: await toForms(db, items), nextCursor };
@@ -86,10 +83,6 @@ export function listVisibleForms(
   from: Position | null,
 ): Promise<Page<Form>> {
   const keys = formKeys(account);
-  const aimed = db
-    .selectFrom("formAudiences")
-    .select("formId")
-    .where(after(from, ["createdAt", "formId"]));
   const submitted = db.selectFrom("submissions").select("formId").where("userId", "=", account.id);
   const drafted = db
     .selectFrom("drafts")
@@ -109,12 +102,12 @@ export function listVisibleForms(
   const newestOpen = keys.map((key) =>
     db
       .selectFrom(
-        aimed
+        db
+          .selectFrom("formAudiences")
+          .select("formId")
           .where("audienceKey", "=", key)
           .where("open", "=", 1)
-          .orderBy("createdAt", "desc")
-          .orderBy("formId", "desc")
-          .limit(PAGE_LIMIT)
+          .$call(pageFrom(from, ["createdAt", "formId"]))
           .as("newest"),
       )
       .select("formId"),

@@ -7,7 +7,7 @@ import {
   toIso,
 } from "@tribal-news/contract";
 import type { ExpressionOrFactory, SqlBool } from "kysely";
-import { after, PAGE_LIMIT, type Position, toPage } from "../db/paging";
+import { pageFrom, type Position, toPage } from "../db/paging";
 import type { Db, Tables } from "../db/schema";
 import { notFound } from "../http/refusal";
 import { loadMedia } from "../media/queries";
@@ -15,14 +15,16 @@ import { loadMedia } from "../media/queries";
 type Filter = ExpressionOrFactory<Tables, "submissions", SqlBool>;
 
 /** The newest submissions that pass `filter`, up to a page and one more. */
-async function findSubmissions(db: Db, filter: Filter): Promise<Submission[]> {
+async function findSubmissions(
+  db: Db,
+  filter: Filter,
+  from: Position | null = null,
+): Promise<Submission[]> {
   const newest = db
     .selectFrom("submissions")
     .selectAll()
     .where(filter)
-    .orderBy("submittedAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT);
+    .$call(pageFrom(from, ["submittedAt", "id"]));
   const rows = await db
     .selectFrom(newest.as("newest"))
     .innerJoin("forms", "forms.id", "newest.formId")
@@ -86,8 +88,6 @@ export async function listSubmissions(
   formId: string,
   from: Position | null,
 ): Promise<Page<Submission>> {
-  const found = await findSubmissions(db, (eb) =>
-    eb("formId", "=", formId).and(after(from, ["submittedAt", "id"])),
-  );
+  const found = await findSubmissions(db, (eb) => eb("formId", "=", formId), from);
   return toPage(found, ({ submittedAt, id }) => ({ at: Date.parse(submittedAt), id }));
 }

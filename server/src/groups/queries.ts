@@ -9,9 +9,7 @@ import {
 import { touchFeed } from "../community/queries";
 import { announce } from "../db/changes";
 import type { Db, Tx } from "../db/schema";
-import { isFormAimedAt } from "../forms/aim";
 import { conflict, invalid, notFound } from "../http/refusal";
-import { isNoticeAimedAt } from "../notifications/aim";
 import { emptyGroup } from "../people/memberships";
 
 const BUILT_IN_IDS: string[] = Object.values(BUILT_IN_GROUPS);
@@ -70,27 +68,21 @@ export async function changeGroup(tx: Tx, id: string, change: GroupChange): Prom
   return { ...group, name, description };
 }
 
-async function isPostAimedAt(db: Db, groupId: string): Promise<boolean> {
-  const aimed = await db
-    .selectFrom("postAudiences")
-    .select("postId")
-    .where("audienceKey", "=", groupId)
-    .limit(1)
-    .executeTakeFirst();
-  return aimed !== undefined;
-}
-
 const AIMED_THINGS = [
-  [isPostAimedAt, "A post is aimed at this group. Change its audience first."],
-  [isFormAimedAt, "A form is aimed at this group. Change its audience first."],
-  [isNoticeAimedAt, "A notice was sent to this group, so it has to stay. You can rename it."],
+  ["postAudiences", "A post is aimed at this group. Change its audience first."],
+  ["formAudiences", "A form is aimed at this group. Change its audience first."],
+  [
+    "notificationAudiences",
+    "A notice was sent to this group, so it has to stay. You can rename it.",
+  ],
 ] as const;
 
 export async function deleteGroup(tx: Tx, id: string): Promise<void> {
   const { builtIn } = await loadGroup(tx, id);
   if (builtIn) throw conflict("built_in", "This group is built in and cannot be deleted.");
-  for (const [isAimedAt, message] of AIMED_THINGS) {
-    if (await isAimedAt(tx, id)) throw conflict("group_in_use", message);
+  for (const [table, message] of AIMED_THINGS) {
+    const aims = tx.selectFrom(table).select("audienceKey").where("audienceKey", "=", id);
+    if (await aims.limit(1).executeTakeFirst()) throw conflict("group_in_use", message);
   }
   await emptyGroup(tx, id);
   await tx.deleteFrom("groups").where("id", "=", id).execute();

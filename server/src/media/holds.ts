@@ -76,3 +76,15 @@ export async function releaseFiles(tx: Tx, holder: Holder, keep: string[] = []):
   const keys = released.map(({ mediaKey }) => mediaKey);
   await tx.updateTable("media").set({ releasedAt: Date.now() }).where("key", "in", keys).execute();
 }
+
+/** Makes a record hold exactly these files. */
+export async function replaceFiles(
+  tx: Tx,
+  account: Account,
+  holder: Holder,
+  attachments: Attachment[],
+): Promise<void> {
+  const keys = attachments.map(({ key }) => key);
+  await holdFiles(tx, account, holder, attachments);
+  await releaseFiles(tx, holder, keys);
+}

@@ -1,6 +1,7 @@
 import multipart from "@fastify/multipart";
 import fastifyStatic from "@fastify/static";
 import {
+  HOUR,
   mediaParamsSchema,
   mediaQuerySchema,
   pictureWidthFor,
@@ -16,16 +17,14 @@ import { findVisibleFile, type MediaRow } from "./queries";
 import { clearUnheldFiles, settleAbandonedUploads } from "./tidy";
 import { storeUpload } from "./upload";
 
-const HOUR_MS = 60 * 60 * 1000;
-
 export const mediaRoutes: Routes = async (app) => {
   const { store } = app;
   const folders = mediaFolders(app.settings.dataDir);
   await app.register(multipart);
   await app.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
 
-  app.jobs.every(HOUR_MS, "clear unheld files", () => clearUnheldFiles(store, folders));
-  app.jobs.every(HOUR_MS, "settle uploads", () => settleAbandonedUploads(store.db, folders));
+  app.jobs.every(HOUR, "clear unheld files", () => clearUnheldFiles(store, folders));
+  app.jobs.every(HOUR, "settle uploads", () => settleAbandonedUploads(store.db, folders));
 
   async function visibleFile(reader: Reader, key: string): Promise<MediaRow> {
     const file = await findVisibleFile(store.db, reader, key);

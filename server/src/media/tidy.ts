@@ -1,13 +1,13 @@
 import { readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
+import { DAY } from "@tribal-news/contract";
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from "kysely";
 import type { Db, Tables } from "../db/schema";
 import type { Store } from "../db/store";
 import { makeFolder, type MediaFolders, removeFromDisk } from "./folders";
 import { loadMedia } from "./queries";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const UNHELD_LIFE_MS = 30 * DAY_MS;
+const UNHELD_LIFE_MS = 30 * DAY;
 const BATCH = 200;
 
 /** Ends an upload, however it went: its file stays only if its record was saved. */
@@ -24,7 +24,7 @@ export async function settleAbandonedUploads(db: Db, folders: MediaFolders): Pro
   await makeFolder(folders.arriving);
   for (const key of await readdir(folders.arriving)) {
     const folder = await stat(join(folders.arriving, key)).catch(() => null);
-    if (folder && folder.mtimeMs < Date.now() - DAY_MS) await settleUpload(db, folders, key);
+    if (folder && folder.mtimeMs < Date.now() - DAY) await settleUpload(db, folders, key);
   }
 }
 

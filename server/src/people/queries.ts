@@ -1,7 +1,7 @@
 import { type Page, type PeopleQuery, searchWords, type User, z } from "@tribal-news/contract";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { toUsers } from "../accounts/users";
-import { after, PAGE_LIMIT, readCursor, toPage } from "../db/paging";
+import { pageFrom, readCursor, toPage } from "../db/paging";
 import type { Db } from "../db/schema";
 
 const sortKeySchema = z.string().regex(/^[0-9a-f-]+$/);
@@ -25,10 +25,7 @@ export async function listPeople(
     .selectAll()
     .where((eb) => eb.and(role ? { role } : {}))
     .where(matching(q))
-    .where(after(readCursor(cursor, sortKeySchema), ["hasGroup", "sortKey"], "asc"))
-    .orderBy("hasGroup")
-    .orderBy("sortKey")
-    .limit(PAGE_LIMIT)
+    .$call(pageFrom(readCursor(cursor, sortKeySchema), ["hasGroup", "sortKey"], "asc"))
     .execute();
   const page = toPage(rows, (row) => ({ at: row.hasGroup, id: row.sortKey }));
   return { ...page, items: await toUsers(db, page.items) };

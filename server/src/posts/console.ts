@@ -1,6 +1,6 @@
 import type { ConsolePostsQuery, Page, Post, Reach } from "@tribal-news/contract";
 import { checkGroupsExist } from "../audience";
-import { after, PAGE_LIMIT, readCursor, toPage } from "../db/paging";
+import { pageFrom, readCursor, toPage } from "../db/paging";
 import type { Db } from "../db/schema";
 import { findPin } from "./pin";
 import { loadPosts } from "./queries";
@@ -17,12 +17,7 @@ export async function listConsolePosts(
   if (status === "scheduled") query = query.where("listedAt", ">", Date.now());
   // A cursor is already past the scheduled posts, and a second bound would mislead the planner.
   if (status === "published" && !cursor) query = query.where("listedAt", "<=", Date.now());
-  const rows = await query
-    .where(after(readCursor(cursor), ["listedAt", "id"], order))
-    .orderBy("listedAt", order)
-    .orderBy("id", order)
-    .limit(PAGE_LIMIT)
-    .execute();
+  const rows = await query.$call(pageFrom(readCursor(cursor), ["listedAt", "id"], order)).execute();
   const { items, nextCursor } = toPage(rows, (row) => row);
   const ids = items.map((row) => row.id);
   return { items: await loadPosts(db, ids), nextCursor };

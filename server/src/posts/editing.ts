@@ -1,7 +1,8 @@
 import {
   DEFAULT_TOPICS,
+  DOCUMENT_TYPES,
   fieldMessages,
-  type FileType,
+  PICTURE_TYPES,
   type Post,
   type PostChanges,
   type PostInput,
@@ -12,29 +13,23 @@ import { loadCommunity } from "../community/queries";
 import type { Tx } from "../db/schema";
 import type { PostRow } from "../db/tables/posts";
 import { invalid, Refusal } from "../http/refusal";
-import { type Attachment, holdFiles, releaseFiles } from "../media/holds";
+import { type Attachment, replaceFiles } from "../media/holds";
 import { composeRow } from "./compose";
 import { loadPost, loadStoredPost } from "./queries";
 import { savePost, type Saving } from "./save";
 import { catchUp } from "./schedule";
 import { imagesOf } from "./stored";
 
-const IMAGE_TYPES: FileType[] = ["image/jpeg", "image/png", "image/webp"];
-const DOCUMENT_TYPES: FileType[] = ["application/pdf", "image/jpeg"];
-
 async function attachFiles(tx: Tx, account: Account, row: PostRow): Promise<void> {
   const attachments = imagesOf(row).map(({ key }): Attachment => ({
     key,
     field: "imageKeys",
-    accepts: IMAGE_TYPES,
+    accepts: PICTURE_TYPES,
   }));
   if (row.documentKey) {
     attachments.push({ key: row.documentKey, field: "documentKey", accepts: DOCUMENT_TYPES });
   }
-  const holder = { type: "post", id: row.id } as const;
-  const keys = attachments.map(({ key }) => key);
-  await holdFiles(tx, account, holder, attachments);
-  await releaseFiles(tx, holder, keys);
+  await replaceFiles(tx, account, { type: "post", id: row.id }, attachments);
 }
 
 async function checkFormExists(tx: Tx, formId: string): Promise<void> {

@@ -2,7 +2,7 @@ import { type DocumentRequest, type Page, type RequestStatus, toIso } from "@tri
 import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 import type { Account } from "../audience";
 import { toFlag } from "../db/columns";
-import { after, PAGE_LIMIT, type Position, toPage } from "../db/paging";
+import { pageFrom, type Position, toPage } from "../db/paging";
 import type { Db, Tables } from "../db/schema";
 import { notFound } from "../http/refusal";
 import { loadMedia } from "../media/queries";
@@ -24,10 +24,7 @@ async function findRequests(
     .selectFrom("documentRequests")
     .selectAll()
     .where(filter)
-    .where(after(from, ["createdAt", "id"]))
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT);
+    .$call(pageFrom(from, ["createdAt", "id"]));
   const rows = await db
     .selectFrom(newest.as("newest"))
     .leftJoin("users as sender", "sender.id", "newest.senderId")

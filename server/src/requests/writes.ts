@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { RequestAnswer, RequestInput } from "@tribal-news/contract";
+import { DOCUMENT_TYPES, type RequestAnswer, type RequestInput } from "@tribal-news/contract";
 import { roleHolders } from "../accounts/roleHolders";
 import type { Account } from "../audience";
 import { announce } from "../db/changes";
@@ -33,7 +33,7 @@ export async function sendRequest(tx: Tx, sender: Account, input: RequestInput):
   // An internal document has no owner, so it opens only while its reader is an administrator.
   const ownerId = internal ? undefined : recipientUserId;
   await holdFiles(tx, sender, { type: "request", id, ownerId }, [
-    { key: documentKey, field: "documentKey", accepts: ["application/pdf", "image/jpeg"] },
+    { key: documentKey, field: "documentKey", accepts: DOCUMENT_TYPES },
   ]);
   await tx
     .insertInto("documentRequests")

@@ -7,7 +7,7 @@ import {
   toIso,
 } from "@tribal-news/contract";
 import type { Account } from "../audience";
-import { after, PAGE_LIMIT, type Position, toPage } from "../db/paging";
+import { pageFrom, type Position, toPage } from "../db/paging";
 import type { Db } from "../db/schema";
 import { notFound } from "../http/refusal";
 import { loadMedia } from "../media/queries";
@@ -24,10 +24,7 @@ export async function listTickets(
     .selectFrom("tickets")
     .selectAll()
     .where((eb) => eb.and(matching))
-    .where(after(from, ["updatedAt", "id"]))
-    .orderBy("updatedAt", "desc")
-    .orderBy("id", "desc")
-    .limit(PAGE_LIMIT);
+    .$call(pageFrom(from, ["updatedAt", "id"]));
   const rows = await db
     .selectFrom(latest.as("latest"))
     .innerJoin("users", "users.id", "latest.userId")

@@ -2,15 +2,14 @@ import { Buffer } from "node:buffer";
 import { inZone } from "@tribal-news/contract";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { testCommunity } from "../support";
+import { testConsole } from "../support";
 
 const nation = { name: "Cedar Lake Nation", timeZone: "America/Halifax" };
 
 async function start() {
-  const community = await testCommunity();
-  const admin = await community.join({ role: "admin" });
+  const { guest, admin } = await testConsole();
   return {
-    guest: community.guest,
+    guest,
     admin,
     save: (fields) => admin.send("PUT", "/admin/community", { ...nation, ...fields }),
   };

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { BUILT_IN_GROUPS, MAX_FORM_FIELDS } from "@tribal-news/contract";
-import { setClock } from "../support";
-import { NAME, readAll, SIZE, statusesFor, testOffice } from "./office";
+import { readAll, setClock } from "../support";
+import { NAME, SIZE, statusesFor, testOffice } from "./office";
 
 const { band, staff } = BUILT_IN_GROUPS;
 

@@ -1,5 +1,5 @@
 import { pdf, plainPicture } from "../media/files";
-import { testCommunity } from "../support";
+import { testConsole } from "../support";
 
 export const NAME = { key: "name", label: "Name", type: "text", required: true, maxLength: 40 };
 export const SIZE = { key: "size", label: "Size", type: "choice", options: ["M", "XL"] };
@@ -7,8 +7,8 @@ export const PROOF = { key: "proof", label: "Proof", type: "file", required: fal
 
 /** A community with an administrator and a member. */
 export async function testOffice() {
-  const community = await testCommunity();
-  const admin = await community.join({ role: "admin" });
+  const community = await testConsole();
+  const { admin } = community;
   const member = await community.join({ name: "Wren Sampleton" });
   const addForm = (changes = {}) =>
     admin.post("/admin/forms", {
@@ -27,7 +27,7 @@ export async function testOffice() {
       internal: false,
       ...changes,
     });
-  return { ...community, admin, member, addForm, addRequest };
+  return { ...community, member, addForm, addRequest };
 }
 
 export const uploadPdf = async (person) => (await person.upload(pdf(), "paper.pdf")).key;
@@ -37,13 +37,3 @@ export const uploadPng = async (person) =>
 /** The status that each person gets for a path. */
 export const statusesFor = (path, people) =>
   Promise.all(people.map(async (person) => (await person.send("GET", path)).status));
-
-export async function readAll(person, path) {
-  const items = [];
-  for (let cursor = ""; cursor !== null;) {
-    const page = await person.get(`${path}${path.includes("?") ? "&" : "?"}cursor=${cursor}`);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return items;
-}

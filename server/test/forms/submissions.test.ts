@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { FIELD_TYPES, MAX_SUBMISSION_VERSIONS } from "@tribal-news/contract";
-import { setClock } from "../support";
-import { NAME, readAll, statusesFor, testOffice, uploadPdf, uploadPng } from "./office";
+import { readAll, setClock } from "../support";
+import { NAME, statusesFor, testOffice, uploadPdf, uploadPng } from "./office";
 
 const answers = { name: "Wren" };
 

@@ -1,10 +1,10 @@
 import { BUILT_IN_GROUPS } from "@tribal-news/contract";
 import { expect, test } from "vitest";
-import { testCommunity } from "../support";
+import { testConsole } from "../support";
 
 test("acceptance check 5: likes list newest first, can be repeated, and follow visibility", async () => {
-  const { join } = await testCommunity();
-  const [admin, member] = [await join({ role: "admin" }), await join()];
+  const { admin, join } = await testConsole();
+  const member = await join();
   const [a, b] = [await admin.publish(), await admin.publish()];
   for (const post of [b, a, b]) await member.put(`/posts/${post.id}/like`);
   expect((await member.get("/likes")).items).toEqual([a, b]);

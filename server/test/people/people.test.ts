@@ -1,7 +1,7 @@
 import { BUILT_IN_GROUPS, ROLES } from "@tribal-news/contract";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { testCommunity } from "../support";
+import { readAll, testCommunity } from "../support";
 
 const { band, community: residents, staff } = BUILT_IN_GROUPS;
 
@@ -10,13 +10,8 @@ async function start() {
   const admin = await community.join({ role: "admin", name: "Zed Admin" });
   const change = (person, body) => admin.patch(`/admin/users/${person.user.id}`, body);
   async function names(query = {}) {
-    const found = [];
-    for (let cursor = ""; cursor !== null;) {
-      const page = await admin.get(`/admin/users?${new URLSearchParams({ ...query, cursor })}`);
-      found.push(...page.items.map(({ name }) => name));
-      cursor = page.nextCursor;
-    }
-    return found;
+    const found = await readAll(admin, `/admin/users?${new URLSearchParams(query)}`);
+    return found.map(({ name }) => name);
   }
   return { community, admin, change, names };
 }

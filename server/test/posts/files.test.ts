@@ -1,11 +1,10 @@
 import { BUILT_IN_GROUPS } from "@tribal-news/contract";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { testCommunity } from "../support";
+import { testConsole } from "../support";
 
 test("a post's pictures keep their alt text and follow its audience", async () => {
-  const { join, guest } = await testCommunity();
-  const admin = await join({ role: "admin" });
+  const { admin, guest } = await testConsole();
   const create = { width: 40, height: 30, channels: 3, background: "teal" };
   const { key } = await admin.upload(await sharp({ create }).png().toBuffer(), "river.png");
   const { id } = await admin.publish({ imageKeys: [key], imageAlts: { [key]: "The river" } });

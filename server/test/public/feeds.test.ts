@@ -1,11 +1,10 @@
 import { expect, test } from "vitest";
 import { sendAlert, STAFF, updateAlert } from "../notifications/support";
-import { setClock, testCommunity } from "../support";
+import { setClock, testConsole } from "../support";
 
 async function setUp() {
-  setClock("2027-01-10T10:00:00.123Z");
-  const community = await testCommunity();
-  const admin = await community.join({ role: "admin" });
+  const community = await testConsole({ now: "2027-01-10T10:00:00.123Z" });
+  const { admin } = community;
   const publishEvent = (fields) =>
     admin.publish({ category: "event", eventStart: "2027-07-10T22:00:00Z", ...fields });
   /** Each CAP message that the Atom feed links to, oldest first. */
@@ -14,7 +13,7 @@ async function setUp() {
     const links = [...atom.matchAll(/type="application\/cap\+xml" href="([^"]+)"/g)].reverse();
     return Promise.all(links.map(([, link]) => community.guest.get(new URL(link).pathname)));
   }
-  return { ...community, admin, publishEvent, capMessages };
+  return { ...community, publishEvent, capMessages };
 }
 
 const field = (xml, name) => new RegExp(`<${name}>(.*?)</${name}>`, "s").exec(xml)?.[1];

@@ -2,15 +2,10 @@ import { createHash } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import { expect, test } from "vitest";
 import { sendAlert, STAFF, updateAlert } from "../notifications/support";
-import { setClock, testCommunity } from "../support";
-
-async function setUp() {
-  const community = await testCommunity();
-  return { ...community, admin: await community.join({ role: "admin" }) };
-}
+import { setClock, testConsole } from "../support";
 
 test("the front page leads with alerts, then the pin, and pages on to older posts", async () => {
-  const { admin, guest } = await setUp();
+  const { admin, guest } = await testConsole();
   await sendAlert(admin);
   await admin.publish({ title: "The pin", pinned: true });
   await admin.publish({ title: "The oldest", publishAt: "2020-01-01T00:00:00Z" });
@@ -24,7 +19,7 @@ test("the front page leads with alerts, then the pin, and pages on to older post
 });
 
 test("an alert's page is small, has a preview, and allows nothing but its own style", async () => {
-  const { admin, guest, url } = await setUp();
+  const { admin, guest, url } = await testConsole();
   const { id } = await sendAlert(admin, { alert: { area: "North Road" } });
   const { body, bytes, headers } = await guest.send("GET", `/public/posts/${id}`);
 
@@ -42,7 +37,7 @@ test("an alert's page is small, has a preview, and allows nothing but its own st
 });
 
 test("an ended alert's page says how it ended and no longer what to do", async () => {
-  const { admin, guest } = await setUp();
+  const { admin, guest } = await testConsole();
   const alert = await sendAlert(admin);
   await guest.get(`/public/posts/${alert.id}`);
   await updateAlert(admin, alert, { text: "Wrong button.", withdrawn: true });
@@ -52,7 +47,7 @@ test("an ended alert's page says how it ended and no longer what to do", async (
 });
 
 test("what an administrator typed stays text", async () => {
-  const { admin, guest } = await setUp();
+  const { admin, guest } = await testConsole();
   const text = '"><script>alert(1)</script>';
   const body = `${text} [go](javascript:alert(1)) ![map](https://example.org/a.png)`;
   await sendAlert(admin, { title: text, alert: { instructions: text, area: text } });
@@ -65,14 +60,14 @@ test("what an administrator typed stays text", async () => {
 });
 
 test("an event's page gives its times in the Nation's zone", async () => {
-  const { admin, guest } = await setUp();
+  const { admin, guest } = await testConsole();
   const { id } = await admin.publish({ category: "event", eventStart: "2027-01-15T01:00:00Z" });
   expect(await guest.get(`/public/posts/${id}`)).toContain("Thursday, January 14, 2027 at 6:00 pm");
 });
 
 test("a page goes the moment that its post is restricted, and looks like one that never was", async () => {
   setClock("2027-03-01T10:00:00Z");
-  const { admin, guest } = await setUp();
+  const { admin, guest } = await testConsole();
   const { id } = await admin.publish();
   await guest.get(`/public/posts/${id}`);
   await admin.patch(`/admin/posts/${id}`, { audienceGroupIds: [STAFF] });
@@ -89,7 +84,7 @@ test("a page goes the moment that its post is restricted, and looks like one tha
 
 test("a page is sent compressed, and not again while it is unchanged", async () => {
   setClock("2027-03-01T10:00:00Z");
-  const { admin, guest } = await setUp();
+  const { admin, guest } = await testConsole();
   const { headers, bytes } = await guest.send("GET", "/public", undefined, {
     "accept-encoding": "gzip",
   });

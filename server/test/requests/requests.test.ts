@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { readAll, statusesFor, testOffice, uploadPdf, uploadPng } from "../forms/office";
-import { setClock } from "../support";
+import { statusesFor, testOffice, uploadPdf, uploadPng } from "../forms/office";
+import { readAll, setClock } from "../support";
 
 test("acceptance check 9: rejecting needs a reason, and the answer is final", async () => {
   const { member, addRequest } = await testOffice();

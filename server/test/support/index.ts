@@ -68,3 +68,14 @@ export const newStore = async () => ({
   ...(await emptyDatabase()),
   DATA_DIR: join(scratchFolder(), "data"),
 });
+
+/** Every item of a list, page by page. */
+export async function readAll(person, path) {
+  const items = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await person.get(`${path}${path.includes("?") ? "&" : "?"}cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}

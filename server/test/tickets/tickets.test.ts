@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { MAX_TICKET_MESSAGES } from "@tribal-news/contract";
-import { readAll, statusesFor, testOffice, uploadPng } from "../forms/office";
-import { setClock } from "../support";
+import { statusesFor, testOffice, uploadPng } from "../forms/office";
+import { readAll, setClock } from "../support";
 
 const QUESTION = { subject: "Cannot print", text: "Nothing happens." };
 
