@@ -45,7 +45,7 @@ export const postSchema = z.object({
   audienceNames: z.array(z.string()),
   featured: z.boolean(),
   pinned: z.boolean(),
-  /** Null only for a post that was never published and has no time of its own. */
+  /** Null only for a post that is not published and has no time of its own. */
   publishAt: z.string().nullable(),
   editedAt: z.string().nullable(),
   authorId: idSchema.nullable(),

@@ -66,11 +66,9 @@ function contentOf(
 function publishTime(input: PostInput, { now, before }: Occasion): number | null {
   const chosen = parseInstant(input.publishAt);
   if (chosen !== null) return chosen;
-  // A post that readers have seen keeps its place in the feed.
-  if (before?.wentLiveAt && before.publishAt !== null && before.publishAt <= now) {
-    return before.publishAt;
-  }
-  return input.status === "published" ? now : null;
+  if (input.status !== "published") return null;
+  // A post that is in the feed keeps its place.
+  return before && isLive(before, now) ? before.publishAt : now;
 }
 
 /** The start that readers knew before the event was last moved. */

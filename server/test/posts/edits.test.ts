@@ -125,6 +125,14 @@ test("a draft takes the time of publishing, and notifies only then", async () =>
   expect(await inboxSize()).toBe(1);
 });
 
+test("a post that was taken down, and has its time cleared, comes back as new", async () => {
+  const { admin, at, edit } = await office();
+  const post = await admin.publish();
+  await edit(post, { status: "draft" });
+  await at(TEN);
+  expect((await edit(post, { status: "published", publishAt: null })).publishAt).toBe(TEN);
+});
+
 test("an archived post is gone everywhere, and returns to its place with its likes and no new notice", async () => {
   const { admin, guest, at, edit, inboxSize } = await office();
   const { key } = await admin.upload(pdf(), "posting.pdf");
