@@ -17,6 +17,7 @@ import { answerErrors, refuseConnection, sendProblem } from "./http/errors";
 import { setDefaultHeaders } from "./http/headers";
 import { healthRoutes } from "./http/health";
 import { CONNECTION_LIMITS, isNearestProxy, limitWrites } from "./http/limits";
+import { takeReadsInTurn } from "./http/turns";
 import { webAppRoutes, type WebBuild } from "./http/webApp";
 import { clearOldKeys } from "./http/writeOnce";
 import { Jobs } from "./jobs";
@@ -105,6 +106,7 @@ export async function buildApp({
 
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
+  takeReadsInTurn(app);
   setDefaultHeaders(app);
   guardRoutes(app);
   await limitWrites(app);

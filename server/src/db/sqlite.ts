@@ -4,10 +4,14 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
+  type QueryCompiler,
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  SqliteQueryCompiler,
   type TransactionSettings,
+  ValueNode,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 
@@ -40,6 +44,16 @@ class QueuedSqliteDriver extends SqliteDriver {
   }
 }
 
+/** SQLite plans a statement afresh each time that its limit is bound, at many times the cost of a run. */
+class LiteralLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    const { limit } = node;
+    super.visitLimit(
+      ValueNode.is(limit) ? { ...node, limit: ValueNode.createImmediate(limit.value) } : node,
+    );
+  }
+}
+
 export function sqliteDialect(path: string): Dialect {
   const database = new Database(path);
   database.pragma("journal_mode = WAL");
@@ -63,6 +77,9 @@ export function sqliteDialect(path: string): Dialect {
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
       return new QueuedSqliteDriver(config);
+    }
+    override createQueryCompiler(): QueryCompiler {
+      return new LiteralLimitCompiler();
     }
   })(config);
 }

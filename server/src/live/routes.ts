@@ -44,6 +44,8 @@ export const liveRoutes: Routes = async (app) => {
       // The stream ends with its connection, and without chunks each event is one write, not four.
       response.removeHeader("transfer-encoding");
       response.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
+      // Sent alone, the headers are kept as one string, and not as the pieces that they were made of.
+      response.flushHeaders();
       switchboard.connect(response, request.reader);
     },
   );

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { alertAsText, alertHeadline, type Community } from "@tribal-news/contract";
+import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
+import { alertAsText, alertHeadline, type Community, SECOND } from "@tribal-news/contract";
 import type { FastifyInstance } from "fastify";
 import { loadCommunity } from "../community/queries";
 import type { LetterState } from "../db/tables/notifications";
@@ -8,6 +8,9 @@ import { forLog } from "../logging";
 import { addressBatch, nextMailingToAddress } from "./addressing";
 import { dueLetters, type HeldLetter, holdLetters, releaseLetter } from "./letters";
 import { type Letter, MAIL_CONNECTIONS, type Mailer } from "./mailer";
+
+/** Between steps, while readers wait. Mail then keeps going, on a small share of the server. */
+const REST_IN_A_CROWD = 0.05 * SECOND;
 
 interface MailError extends Error {
   code?: string;
@@ -74,7 +77,7 @@ export class Courier {
   async #stepWhileDue(): Promise<void> {
     while (this.#isStepDue) {
       // SQLite's queries never leave the event loop, and requests must get their turn.
-      await nextTurn();
+      await (this.app.isCrowded() ? pause(REST_IN_A_CROWD) : nextTurn());
       this.#isStepDue = false;
       await this.#step().catch((error: Error) =>
         this.app.log.error(forLog(error), "alert mail failed"),

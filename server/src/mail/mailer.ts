@@ -65,6 +65,7 @@ export function createMailer(settings: Settings, cutOff: AbortSignal): Mailer {
     connectionTimeout: 10 * SECOND,
     greetingTimeout: 10 * SECOND,
     socketTimeout: 30 * SECOND,
+    socketCloseTimeout: SECOND,
   });
   cutOff.addEventListener("abort", () => transport.close({ force: true }));
   return {
