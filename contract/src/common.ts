@@ -63,7 +63,12 @@ export const problemSchema = z.object({
 });
 export type Problem = z.infer<typeof problemSchema>;
 
-/** The first message for each field, keyed by its dotted path. */
+function fieldAt(path: readonly PropertyKey[]): string {
+  const isAnswer = path[0] === "answers" && path.length > 1;
+  return (isAnswer ? path.slice(1, 2) : path).map(String).join(".") || "body";
+}
+
+/** The first message for each field, keyed by its dotted path, or for an answer by its key. */
 export function fieldMessages(
   issues: readonly { path: readonly PropertyKey[]; message: string }[],
 ): Record<string, string> {
@@ -71,6 +76,6 @@ export function fieldMessages(
     issues
       .slice(0, 100)
       .reverse()
-      .map((issue) => [issue.path.map(String).join(".") || "body", issue.message]),
+      .map((issue) => [fieldAt(issue.path), issue.message]),
   );
 }

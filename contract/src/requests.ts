@@ -46,7 +46,8 @@ export const requestAnswerSchema = z
   .superRefine(({ status, reason, correctionText }, context) => {
     const refuse = (field: string, message: string): void =>
       context.addIssue({ code: "custom", path: [field], message });
-    if (status === "rejected" && visibleLength(reason?.trim() ?? "") < MIN_REASON_LENGTH) {
+    const given = reason?.trim() ?? "";
+    if (status === "rejected" && (isBlankText(given) || visibleLength(given) < MIN_REASON_LENGTH)) {
       refuse("reason", `Give a reason of at least ${MIN_REASON_LENGTH} characters.`);
     }
     if (status === "corrected" && isBlankText(correctionText ?? "")) {

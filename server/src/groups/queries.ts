@@ -33,7 +33,8 @@ export async function loadGroup(db: Db, id: string): Promise<Group> {
 
 // Two groups that read alike would send a post to the wrong people.
 function checkNameIsFree(others: Group[], name: string): void {
-  if (others.some((group) => names.compare(group.name, name) === 0)) {
+  const asRead = (text: string): string => text.replace(/\s+/g, " ");
+  if (others.some((group) => names.compare(asRead(group.name), asRead(name)) === 0)) {
     throw invalid({ name: "There is already a group with this name." });
   }
 }

@@ -20,6 +20,9 @@ test("all eight field types are checked, and stored in one clean shape", async (
     answers: { text: " ", number: "1,2,3", date: "2027-02-30", choice: "C", checkbox: false },
   });
   expect([wrong.status, Object.keys(wrong.body.fields)]).toEqual([422, FIELD_TYPES]);
+  const misshapen = { answers: { multichoice: [1] } };
+  const { body } = await member.send("POST", `/forms/${id}/submit`, misshapen);
+  expect(Object.keys(body.fields)).toEqual(["multichoice"]);
 
   const clean = {
     text: "Stó:lō",

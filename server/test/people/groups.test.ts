@@ -21,6 +21,7 @@ test("groups are listed with the built-in ones first, and no two share a name", 
     "Council",
     "Elders",
   ]);
+  await expect(admin.post("/admin/groups", { name: "band  members" })).rejects.toThrow(/422/);
   expect(
     (await admin.send("POST", "/admin/groups", { name: " elders " })).body.fields,
   ).toHaveProperty("name");

@@ -5,7 +5,7 @@ import { readAll, setClock } from "../support";
 test("acceptance check 9: rejecting needs a reason, and the answer is final", async () => {
   const { member, addRequest } = await testOffice();
   const path = `/requests/${(await addRequest()).id}/answer`;
-  for (const reason of [undefined, "", "  no    ", "q̓q̓q̓"]) {
+  for (const reason of [undefined, "", "  no    ", "q̓q̓q̓", "\u200b".repeat(6)]) {
     const { status, body } = await member.send("POST", path, { status: "rejected", reason });
     expect([status, Object.keys(body.fields)]).toEqual([422, ["reason"]]);
   }
