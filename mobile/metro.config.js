@@ -2,6 +2,10 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// Settings are written into the code as it is compiled, and Metro would reuse it after they change.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+config.cacheVersion += settings.sort().join();
+
 // Metro keeps whatever a package re-exports. The contract words its own messages, so zod's
 // translations are dead weight.
 const UNUSED = /zod\/v4\/locales\/index\.c?js$/;

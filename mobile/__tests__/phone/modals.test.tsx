@@ -1,5 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
-import { Modal, Platform, Text } from "react-native";
+import { Modal, Platform, Text, View } from "react-native";
 import { ModalLayer } from "../../src/device/ModalLayer";
 
 const layer = (label, inside) => (
@@ -12,7 +12,7 @@ const modals = () => screen.UNSAFE_queryAllByType(Modal).map(({ props }) => prop
 
 test("iOS is never asked to present a modal while another is open or closing", () => {
   const onIos = Platform.OS === "ios";
-  render(layer("Form"));
+  render(layer("Form"), { wrapper: View });
   expect(modals()).toEqual(["Form"]);
   screen.rerender(layer("Form", layer("Question")));
   expect(modals()).toEqual(onIos ? ["Form"] : ["Form", "Question"]);
