@@ -54,6 +54,15 @@ test("a locked phone raises its member's alert, urgently, after its token has ex
   expect(channel?.importance).toBe(onAndroid ? AndroidImportance.MAX : undefined);
 });
 
+test("a phone whose sign-in was ended elsewhere still raises a public alert", async () => {
+  const { session } = await standIn.join();
+  await writeVault({ ...session, accessToken: "expired" });
+  await standIn.guest.post("/auth/logout", { refreshToken: session.refreshToken });
+  await sendAlert();
+  expect(await wake()).toEqual([SUCCESS]);
+  expect(phone.raised).toMatchObject([{ content: { title: "Emergency: Evacuation order" } }]);
+});
+
 test("a check with no signal fails, stays scheduled, and the next one raises the alert", async () => {
   await sendAlert();
   await standIn.fail({ kind: "cut" });

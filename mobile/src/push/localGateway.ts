@@ -1,5 +1,6 @@
 import { InfiniteQueryObserver } from "@tanstack/react-query";
 import { type InboxItem, type InboxPage, UNREAD_WINDOW } from "@tribal-news/contract";
+import { hasStatus } from "../api/failure";
 import { fetchInboxPage, inboxQuery } from "../api/notifications";
 import { refreshProfile } from "../api/profile";
 import { onAnswer, serverCache } from "../api/serverCache";
@@ -76,7 +77,10 @@ function check(page: InboxPage): Promise<void> {
 notifier.defineBackgroundCheck(async () => {
   if (!isAppRunning) useSession.setState({ session: await readVault() });
   // Topics may have been switched elsewhere. An alert is raised even if this fails.
-  await refreshProfile().catch(() => {});
+  await refreshProfile().catch((error: unknown) => {
+    // With its sign-in ended, a closed app must still hear of public alerts, as a guest does.
+    if (hasStatus(error, 401) && !isAppRunning) useSession.setState({ session: null });
+  });
   await check(await fetchInboxPage(null));
 });
 
