@@ -87,7 +87,11 @@ export function keptListQuery<Reply extends Listed>(
   }
 
   // React Query would fetch every page again. A persister is its one hook around a whole fetch.
-  const persister = async (_: unknown, { signal }: { signal: AbortSignal }, query: Query) =>
+  const persister = async (
+    _: unknown,
+    { signal }: { signal: AbortSignal },
+    query: Query,
+  ): Promise<InfiniteData<Reply>> =>
     asList(await (query.state.fetchMeta?.fetchMore ? extend(query) : refresh(query, signal)));
   // Its type wrongly has it return one page.
   return { ...pagedQuery(queryKey, url, params), persister: persister as () => Promise<never> };

@@ -326,6 +326,7 @@ const alerts = {
   atTime: (time: string) => `at ${time}`,
   whatToDo: "What to do",
   updates: "Updates",
+  earlierUpdates: "Show earlier updates",
   firstSent: "The alert was sent.",
   raisedTo: (severity: string) => `raised to ${severity}`,
   loweredTo: (severity: string) => `lowered to ${severity}`,
@@ -575,7 +576,7 @@ const editor = {
   ends: "Ends",
   firstDay: "First day",
   lastDay: "Last day",
-  endsHint: "Leave this empty for one hour.",
+  endsHint: "A time alone means the same day. Leave both empty for one hour.",
   lastDayHint: "Leave this empty for one day.",
   inZone: (zone: string) =>
     `In the Nation’s time (${zone.replace(/.*\//, "").replace(/_/g, " ")}).`,
@@ -604,6 +605,9 @@ const editor = {
   livePublishAtHint: "Changing this moves the post in the feed.",
 
   unsent: "Your changes are kept on this device until you save them.",
+  keptOffline: "You're offline. This is kept on this device: save it again when you have a signal.",
+  mayHaveLanded:
+    "Your last save was not confirmed, and may have gone out. Saving again makes no second post.",
   unsentPost: "Not sent yet",
   unsentChanges: "Changes not sent yet",
   onThisDevice: "Kept on this device",
@@ -719,6 +723,7 @@ const sending = {
     confirm: "Send this alert?",
     send: "Send alert now",
     sent: "Alert sent",
+    wentOut: (when: string) => `This alert went out ${when}. For a new one, choose Send an alert.`,
     howSoon:
       "Open apps show an alert at once, and it is e-mailed. A closed app checks every 15 minutes at best, and on an iPhone often much later. The web app, and an iPhone app that was swiped away, learn nothing until opened. If lives are at risk, also phone, use the radio and knock on doors.",
   },

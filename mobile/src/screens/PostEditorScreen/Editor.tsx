@@ -30,28 +30,30 @@ type Sheet =
 
 interface EditorProps {
   stored?: Post;
+  basis?: Post;
   zone: Zone;
   onSaved: () => void;
 }
 
-export function Editor({ stored: latest, zone, onSaved }: EditorProps): ReactElement {
+export function Editor({ stored: latest, zone, onSaved, ...opening }: EditorProps): ReactElement {
   // Changes are measured against the post as it was opened.
   const [stored] = useState(latest);
+  const [basis] = useState(opening.basis);
   const [isLive] = useState(() => !!stored && stateOf(stored, Date.now()) === "published");
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const form = useForm({
     resolver: postResolver(zone),
     defaultValues: valuesOf(stored ?? {}, zone),
   });
-  const draft = useKeptDraft(form, postDraftId(stored?.id), stored);
+  const draft = useKeptDraft(form, postDraftId(stored?.id), basis);
   const busy = form.formState.isSubmitting;
   const close = (): void => setSheet(null);
 
   const saveAs = (status: PostStatus) => async (input: PostInput) => {
     const sent = { ...form.getValues() };
-    const post = await sendPost(form, { ...input, status }, zone, stored).finally(close);
+    const post = await sendPost(form, { ...input, status }, zone, stored, basis).finally(close);
     // On a weak signal there is time to go on typing.
-    const { attempts: _, ...typedSince } = changedValues(form.getValues(), sent);
+    const { attempts: _, isUnconfirmed: __, ...typedSince } = changedValues(form.getValues(), sent);
     await draft.discard();
     if (Object.keys(typedSince).length > 0)
       await editorDrafts().write(postDraftId(post.id), { ...typedSince, editedPost: post });
@@ -99,7 +101,7 @@ export function Editor({ stored: latest, zone, onSaved }: EditorProps): ReactEle
           />
         )}
       </ButtonRow>
-      <UnsentNotice form={form} />
+      <UnsentNotice form={form} busy={busy} />
       {sheet?.name === "preview" && (
         <PreviewSheet values={form.getValues()} stored={stored} onClose={close} />
       )}

@@ -15,7 +15,7 @@ const words = strings.editor;
 export function PostEditorScreen({ route, navigation }: ScreenProps<"PostEditor">): ReactElement {
   const id = route.params?.id;
   const community = useQuery({ ...communityQuery, staleTime: 0 });
-  const { post, query } = usePostToEdit(id);
+  const { post, basis, query } = usePostToEdit(id);
   if (!community.data || (id && !post)) {
     return (
       <Screen title={id ? words.editPost : words.newPost}>
@@ -41,6 +41,7 @@ export function PostEditorScreen({ route, navigation }: ScreenProps<"PostEditor"
     <Editor
       key={`${id} ${community.data.timeZone}`}
       stored={post}
+      basis={basis}
       zone={community.data.zoneRules}
       // The person may have left while a slow save was under way.
       onSaved={() => navigation.isFocused() && navigation.popTo("PostList")}

@@ -10,7 +10,12 @@ import type { PostForm } from "./postValues";
 
 const words = strings.editor;
 
-export function UnsentNotice({ form }: { form: PostForm }): ReactElement | null {
+interface UnsentNoticeProps {
+  form: PostForm;
+  busy: boolean;
+}
+
+export function UnsentNotice({ form, busy }: UnsentNoticeProps): ReactElement | null {
   const values = useWatch({ control: form.control });
   const [isAsking, setAsking] = useState(false);
   if (Object.keys(changedValues(values, form.formState.defaultValues)).length === 0) return null;
@@ -20,8 +25,13 @@ export function UnsentNotice({ form }: { form: PostForm }): ReactElement | null 
     form.reset();
   }
 
+  const isUnconfirmed = values.isUnconfirmed && !busy;
   return (
-    <Notice icon="save" text={words.unsent}>
+    <Notice
+      icon="save"
+      tone={isUnconfirmed ? "caution" : "brand"}
+      text={isUnconfirmed ? words.mayHaveLanded : words.unsent}
+    >
       <Button look="text" label={words.discard} onPress={() => setAsking(true)} />
       {isAsking && (
         <ConfirmSheet

@@ -45,6 +45,8 @@ export interface PostValues {
   publishAt: WallTime;
   /** Kept with the text, so that a retry stores nothing twice even after the app was killed. */
   attempts: Attempts | null;
+  /** A save went unanswered, and may have landed. */
+  isUnconfirmed: boolean;
 }
 
 export type PostForm = UseFormReturn<PostValues, unknown, PostInput>;
@@ -78,6 +80,7 @@ export function valuesOf(post: Partial<Post>, zone: Zone): PostValues {
     topic: topic === DEFAULT_TOPICS[category] ? null : topic,
     publishAt: toWallTime(post.publishAt ?? null, zone),
     attempts: null,
+    isUnconfirmed: false,
   };
 }
 
@@ -94,7 +97,9 @@ export function readValues(
   const problems: Problems = {};
 
   function instant(name: "eventStart" | "eventEnd" | "publishAt"): string | null {
-    const read = fromWallTime(values[name], zone);
+    const { day, time } = values[name];
+    const endsSameDay = name === "eventEnd" && day === "" && time !== "";
+    const read = fromWallTime({ day: endsSameDay ? values.eventStart.day : day, time }, zone);
     if ("iso" in read) return read.iso;
     problems[name] = read.problem;
     return null;

@@ -1,8 +1,10 @@
 import type { Post, PostChanges, PostInput, Zone } from "@tribal-news/contract";
 import { randomUUID } from "expo-crypto";
-import { CallFailure } from "../../api/failure";
+import { CallFailure, isOfflineFailure } from "../../api/failure";
 import { type Attempts, changePost, createPost } from "../../api/managedPosts";
 import { changedValues } from "../../hooks/useKeptDraft";
+import { strings } from "../../i18n/en";
+import { useConnection } from "../../store/connection";
 import { type PostForm, readValues, valuesOf } from "./postValues";
 
 /**
@@ -36,13 +38,18 @@ async function changeOrWarn(form: PostForm, stored: Post, attempts: Attempts): P
   }
 }
 
-export function sendPost(
+const notSent = (): CallFailure =>
+  new CallFailure(0, { code: "offline", message: strings.editor.keptOffline });
+
+export async function sendPost(
   form: PostForm,
   input: PostInput,
   zone: Zone,
   stored?: Post,
+  basis?: Post,
 ): Promise<Post> {
-  const { attempts: earlier, notifyAgain } = form.getValues();
+  if (useConnection.getState().isOffline) throw notSent();
+  const { attempts: earlier, isUnconfirmed, notifyAgain } = form.getValues();
   const version = stored
     ? {
         ...changesTo(stored, input, zone, earlier?.versions[0]),
@@ -51,5 +58,12 @@ export function sendPost(
     : input;
   const attempts = withVersion(earlier, version);
   form.setValue("attempts", attempts);
-  return stored ? changeOrWarn(form, stored, attempts) : createPost(attempts);
+  form.setValue("isUnconfirmed", true);
+  try {
+    return await (basis ? changeOrWarn(form, basis, attempts) : createPost(attempts));
+  } catch (error) {
+    if (isOfflineFailure(error)) throw notSent();
+    form.setValue("isUnconfirmed", isUnconfirmed);
+    throw error;
+  }
 }

@@ -22,7 +22,7 @@ export function UnsentPosts(): ReactElement | null {
   if (drafts.length === 0) return null;
   return (
     <View style={[shared.column, shared.stack, styles.cards]}>
-      {drafts.map(({ editedPost, title = editedPost?.title }) => (
+      {drafts.map(({ editedPost, isUnconfirmed, title = editedPost?.title }) => (
         <LinkCard
           key={editedPost?.id ?? ""}
           title={(title as string | undefined)?.trim() || words.untitled}
@@ -33,7 +33,7 @@ export function UnsentPosts(): ReactElement | null {
               icon: "clock",
             },
           ]}
-          detail={words.onThisDevice}
+          detail={isUnconfirmed ? words.mayHaveLanded : words.onThisDevice}
           onPress={() => navigation.navigate("PostEditor", editedPost && { id: editedPost.id })}
         />
       ))}
