@@ -66,6 +66,28 @@ test("a refused refresh returns to Sign-in and clears the cache", async () => {
   expect(onPhone()).not.toContain("Payroll");
 });
 
+test("a public alert outlasts a sign-out with no signal, and a Staff one does not", async () => {
+  const { standIn, admin, reader } = await officeWith();
+  const alert = { severity: "warning", instructions: "Stay indoors." };
+  await admin.publish({ title: "Smoke", kind: "alert", alert });
+  await admin.publish({
+    title: "Office shut",
+    kind: "alert",
+    alert,
+    audienceGroupIds: [BUILT_IN_GROUPS.staff],
+  });
+  await openApp({ as: reader });
+  await screen.findByLabelText(/Office shut/);
+  await setSignal(standIn, false);
+  await openTab("Me");
+  await press("Sign out");
+  await press("Yes, sign out");
+  await screen.findByRole("button", { name: "Continue as guest" });
+  await reopenApp();
+  await screen.findByLabelText(/^Warning: Smoke/);
+  expect(onPhone()).not.toContain("Office shut");
+});
+
 test("a year later, with no signal, the alert, every chip, Favourites and the Inbox still open", async () => {
   const { standIn, admin, reader, published } = await officeWith(
     { title: "Nurse wanted", category: "job", notify: true },

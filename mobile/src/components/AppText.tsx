@@ -20,6 +20,8 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
   display: MAX_HEADING_SCALE,
   title: MAX_HEADING_SCALE,
   heading: MAX_HEADING_SCALE,
+  banner: MAX_HEADING_SCALE,
+  bannerStrong: MAX_HEADING_SCALE,
   bandTitle: MAX_BAND_SCALE,
   fixed: 1,
 };

@@ -5,6 +5,7 @@ import { alertsQuery } from "../api/feed";
 import { useClock } from "../context/ClockProvider";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
+import { hasLargeText } from "../styles/tokens";
 import { formatMoment } from "../utils/when";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -17,9 +18,9 @@ export function OfflineBanner(): ReactElement {
   return (
     <View role="status" aria-live="polite" style={styles.band}>
       <View style={[shared.column, shared.row, styles.content]}>
-        <Icon name="wifi" size={14} tone="onBrand" />
-        <AppText variant="small" tone="onBrand" maxFontSizeMultiplier={1.5} style={shared.shrink}>
-          <AppText variant="smallStrong" tone="onBrand">
+        {!hasLargeText && <Icon name="wifi" size={14} tone="onBrand" />}
+        <AppText variant="banner" tone="onBrand" style={shared.shrink}>
+          <AppText variant="bannerStrong" tone="onBrand">
             {strings.common.offline}
           </AppText>
           {checkedAt > 0 && ` · ${strings.common.lastChecked(formatMoment(checkedAt, onPhone))}`}

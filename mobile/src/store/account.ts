@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Session, User } from "@tribal-news/contract";
 import { communityQuery } from "../api/community";
+import { alertsQuery } from "../api/feed";
 import { serverCache } from "../api/serverCache";
 import { exchange } from "../api/transport";
 import { files } from "../device/files";
@@ -34,15 +35,24 @@ async function openOwner(previous: string | null): Promise<void> {
   await files.removeAllBut(...inUse).catch(() => {});
 }
 
+function forgetAllButPublic(): void {
+  const alerts = serverCache.getQueryState(alertsQuery.queryKey);
+  for (const query of serverCache.getQueryCache().getAll())
+    if (query.queryKey[0] !== PUBLIC_ROOT) query.reset();
+  // With no signal, the next person to hold the phone would otherwise take silence for safety.
+  const forEveryone = alerts?.data?.filter(({ audienceGroupIds }) => audienceGroupIds.length === 0);
+  if (forEveryone?.length)
+    serverCache.setQueryData(alertsQuery.queryKey, forEveryone, {
+      updatedAt: alerts?.dataUpdatedAt,
+    });
+}
+
 async function switchTo(session: Session | null): Promise<void> {
   const previous = currentOwner();
   await closeCache();
   await AsyncStorage.removeItem(GUEST_CHOICE);
   useSession.setState({ session, isGuest: false });
-  const personal = {
-    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => queryKey[0] !== PUBLIC_ROOT,
-  };
-  for (const query of serverCache.getQueryCache().findAll(personal)) query.reset();
+  forgetAllButPublic();
   await openOwner(previous);
   void serverCache.invalidateQueries();
 }

@@ -106,6 +106,8 @@ export async function openCache(owner: string): Promise<void> {
   for (const entry of readRows<Entry>(prefixFor(owner, FIRST_VERSION), () => true))
     restore(entry, entry.data);
   openOwner = owner;
+  // A new owner starts with what was carried over from the last.
+  if (keys.length === 0) await mirror();
 }
 
 export async function removeCachesBut(owners: string[]): Promise<void> {

@@ -63,6 +63,9 @@ export const typography = {
   strong: sized(16, faces.bold, 1.5),
   small: sized(14, faces.regular, 1.45),
   smallStrong: sized(14, faces.bold, 1.45),
+  /** For the offline banner, which never scrolls away. */
+  banner: sized(14, faces.regular, 1.45, headingScale),
+  bannerStrong: sized(14, faces.bold, 1.45, headingScale),
   caption: sized(13, faces.regular, 1.4),
   label: sized(13, faces.bold, 1.4),
   /** For the tab bar and the logo, which have no room to grow. */
