@@ -47,6 +47,8 @@ function tame(inline: Token[], newToken: NewToken): Token[] {
 
 function configure(): MarkdownIt {
   const markdown = new MarkdownIt({ breaks: true, html: false, linkify: true, typographer: false });
+  // An indent is a paragraph pasted from a word processor here, not program code.
+  markdown.disable("code");
   // `tame` judges links instead, so that a refused one keeps its words and loses its brackets.
   markdown.validateLink = () => true;
   markdown.core.ruler.push("tame", (state) => {

@@ -34,6 +34,13 @@ export const storedFileSchema = z.object({
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
+/** A file, with its size in pixels if it is a picture. */
+export const measuredFileSchema = storedFileSchema.extend({
+  width: z.number().optional(),
+  height: z.number().optional(),
+});
+export type MeasuredFile = z.infer<typeof measuredFileSchema>;
+
 export const pictureSchema = z.object({
   key: mediaKeySchema,
   alt: z.string(),

@@ -60,3 +60,9 @@ test("plain text keeps the words and cuts between visible characters", () => {
   expect(plainText("q̓q̓q̓", 3)).toBe("q̓q̓q̓");
   expect(plainText("q̓q̓q̓q̓", 3)).toBe("q̓q̓…");
 });
+
+test("an indented paragraph is a paragraph", () => {
+  expect(safeMarkdown().render("Dear members,\n\n\tCall **now**.\n\n    Thank you.")).toBe(
+    "<p>Dear members,</p>\n<p>Call <strong>now</strong>.</p>\n<p>Thank you.</p>\n",
+  );
+});

@@ -1,5 +1,5 @@
 import type { UseQueryOptions } from "@tanstack/react-query";
-import { problemSchema, type StoredFile, storedFileSchema } from "@tribal-news/contract";
+import { problemSchema, type MeasuredFile, storedFileSchema } from "@tribal-news/contract";
 import { randomUUID } from "expo-crypto";
 import { REQUEST_TIMEOUT } from "../constants/limits";
 import { files } from "../device/files";
@@ -11,9 +11,9 @@ import { http } from "./http";
 import { serverCache } from "./serverCache";
 import { asReader } from "./tokens";
 
-export const fileQuery = (key: string): UseQueryOptions<StoredFile> => ({
+export const fileQuery = (key: string): UseQueryOptions<MeasuredFile> => ({
   queryKey: ["file", key],
-  queryFn: () => http.get<StoredFile>(`/media/${key}/about`),
+  queryFn: () => http.get<MeasuredFile>(`/media/${key}/about`),
   staleTime: Infinity,
 });
 
@@ -78,7 +78,7 @@ export function downloadFile(
 export async function uploadFile(
   file: LocalFile,
   { idempotencyKey = randomUUID(), ...options }: TransferOptions & { idempotencyKey?: string } = {},
-): Promise<StoredFile> {
+): Promise<MeasuredFile> {
   const stored = await transfer("/media", options, async (each) => {
     const headers = { ...each.headers, "Idempotency-Key": idempotencyKey };
     const { status, body } = await files.upload(file, { ...each, headers });

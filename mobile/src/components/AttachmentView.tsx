@@ -29,9 +29,7 @@ export function AttachmentView({
   }
   return (
     <View style={shared.stack}>
-      {file.mime !== "application/pdf" && (
-        <PhotoGallery pictures={[{ key: mediaKey, alt: label }]} />
-      )}
+      {file.mime !== "application/pdf" && <PhotoGallery pictures={[{ ...file, alt: label }]} />}
       {["application/pdf", "image/jpeg"].includes(file.mime) && <DocumentPanel file={file} />}
     </View>
   );

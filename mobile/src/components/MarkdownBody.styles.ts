@@ -30,9 +30,9 @@ export const styles = {
     backgroundColor: colours.background,
   },
   code_inline: { ...code, padding: 0 },
-  code_block: { ...code, borderRadius: radii.control },
-  fence: { ...code, borderRadius: radii.control },
+  fence: { ...code, marginBottom: space.md, borderRadius: radii.control },
   hr: { marginVertical: space.md, backgroundColor: colours.hairline },
   table: { marginBottom: space.md, borderColor: colours.hairline },
+  th: faces.bold,
   tr: { borderColor: colours.hairline },
 } as const;

@@ -11,15 +11,22 @@ import { Touchable } from "./Touchable";
 const TALLEST_SHAPE = 0.7;
 const WIDEST_SHAPE = 3;
 
-/** The first photo large and the rest two to a row. Each opens full screen. */
-export function PhotoGallery({ pictures }: { pictures: Pictured[] }): ReactElement | null {
+interface PhotoGalleryProps {
+  pictures: Pictured[];
+  /** Draws only the first photo, across the page, or only the others. */
+  part?: "lead" | "rest";
+}
+
+/** The first photo large and the rest two to a row. Each opens full screen, with all the others. */
+export function PhotoGallery({ pictures, part }: PhotoGalleryProps): ReactElement | null {
   const [opened, setOpened] = useState<number | null>(null);
   const isInFront = useIsFocused();
-  if (pictures.length === 0) return null;
+  if (pictures.length <= (part === "rest" ? 1 : 0)) return null;
   return (
     <View style={styles.grid}>
       {pictures.map((picture, index) => {
         const isLead = index === 0;
+        if (part && isLead !== (part === "lead")) return null;
         const isAloneInRow = index % 2 === 1 && index === pictures.length - 1;
         const leadShape = Math.min(WIDEST_SHAPE, Math.max(TALLEST_SHAPE, shapeOf(picture)));
         const name = strings.media.photoNumber(index + 1, pictures.length);
@@ -28,7 +35,7 @@ export function PhotoGallery({ pictures }: { pictures: Pictured[] }): ReactEleme
             key={picture.key}
             label={strings.media.enlarge(name, picture.alt)}
             onPress={() => setOpened(index)}
-            style={[styles.tile, isLead ? styles.lead : styles.half]}
+            style={[part !== "lead" && styles.tile, isLead ? styles.lead : styles.half]}
           >
             <Photo
               picture={picture}

@@ -21,7 +21,7 @@ export function PostView({ post }: { post: Post }): ReactElement {
   const dayOf = (instant: string): string => formatNearDay(dayInZone(instant, clock.zone), clock);
   return (
     <>
-      <PhotoGallery pictures={post.images} />
+      <PhotoGallery pictures={post.images} part="lead" />
       <View style={shared.page}>
         <View style={shared.stack}>
           <PillRow pills={postPills(post, clock)} />
@@ -37,6 +37,7 @@ export function PostView({ post }: { post: Post }): ReactElement {
         </View>
         <PostFacts post={post} />
         <MarkdownBody text={post.body} />
+        <PhotoGallery pictures={post.images} part="rest" />
         {post.document && <DocumentPanel file={post.document} />}
       </View>
     </>

@@ -5,7 +5,7 @@ import {
   mediaParamsSchema,
   mediaQuerySchema,
   pictureWidthFor,
-  storedFileSchema,
+  measuredFileSchema,
 } from "@tribal-news/contract";
 import { create as contentDisposition } from "content-disposition";
 import type { Reader } from "../audience";
@@ -37,7 +37,7 @@ export const mediaRoutes: Routes = async (app) => {
     {
       schema: {
         description: "Takes `multipart/form-data` with the field `file`, and optionally `name`.",
-        response: { 200: storedFileSchema },
+        response: { 200: measuredFileSchema },
       },
     },
     (request) => storeUpload(request, folders),
@@ -47,9 +47,12 @@ export const mediaRoutes: Routes = async (app) => {
     "/media/:key/about",
     {
       config: { access: "reader" },
-      schema: { params: mediaParamsSchema, response: { 200: storedFileSchema } },
+      schema: { params: mediaParamsSchema, response: { 200: measuredFileSchema } },
     },
-    (request) => visibleFile(request.reader, request.params.key),
+    async (request) => {
+      const file = await visibleFile(request.reader, request.params.key);
+      return { ...file, width: file.width ?? undefined, height: file.height ?? undefined };
+    },
   );
 
   app.get(

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { stat, statfs } from "node:fs/promises";
 import { join } from "node:path";
-import type { StoredFile } from "@tribal-news/contract";
+import type { MeasuredFile } from "@tribal-news/contract";
 import type { FastifyRequest } from "fastify";
 import { accountOf } from "../http/access";
 import { diskFull } from "../http/refusal";
@@ -22,7 +22,7 @@ async function take(
   request: FastifyRequest,
   folders: MediaFolders,
   key: string,
-): Promise<StoredFile> {
+): Promise<MeasuredFile> {
   const account = accountOf(request);
   const folder = join(folders.arriving, key);
   await makeFolder(folder);
@@ -37,7 +37,8 @@ async function take(
   const { size } = await stat(finished);
   await moveDurably(finished, join(folders.originals, key));
 
-  const file = { key, mime, name: fileNameFor(received.name, mime), size };
+  const shape = picture && { width: picture.width, height: picture.height };
+  const file = { key, mime, name: fileNameFor(received.name, mime), size, ...shape };
   return writeOnce(
     request,
     async (tx) => {
@@ -56,7 +57,7 @@ async function take(
 export async function storeUpload(
   request: FastifyRequest,
   folders: MediaFolders,
-): Promise<StoredFile> {
+): Promise<MeasuredFile> {
   const key = randomUUID();
   try {
     return await take(request, folders, key);

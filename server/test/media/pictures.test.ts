@@ -33,6 +33,7 @@ test.each(["jpeg", "png", "webp"])(
         .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "50/1 40/1 0/1" } })
         .toFormat(format),
     );
+    expect([file.width, file.height]).toEqual([400, 600]);
     const [whole, small] = [await get(), await get("?width=160")];
     expect([whole.headers["content-type"], whole.bytes.length]).toEqual([
       `image/${format}`,

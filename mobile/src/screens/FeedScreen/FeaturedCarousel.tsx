@@ -50,7 +50,7 @@ function Slide({ post }: { post: Post }): ReactElement {
           {post.title}
         </AppText>
         <AppText variant="small" tone="onBrand" numberOfLines={2}>
-          {dotted(...gist)}
+          {[gist[0], dotted(...gist.slice(1))].join("\n").trim()}
         </AppText>
       </LinearGradient>
     </Touchable>

@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQueries, useQuery } from "@tanstack/react-query";
 import { type Post, toIso } from "@tribal-news/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -11,9 +11,6 @@ import { type PostValues, readValues } from "./postValues";
 import { styles } from "./PreviewSheet.styles";
 import { useAudienceNames } from "./useAudienceNames";
 
-// A new upload's shape is not known until the post is saved.
-const UNMEASURED = { width: 3, height: 2, placeholder: "" };
-
 interface PreviewSheetProps {
   values: PostValues;
   stored?: Post;
@@ -25,12 +22,15 @@ export function PreviewSheet({ values, stored, onClose }: PreviewSheetProps): Re
   const { input } = readValues(values, zone);
   const { documentKey, photos } = values;
   const document = useQuery({ ...fileQuery(documentKey ?? ""), enabled: documentKey !== null });
+  const files = useQueries({ queries: photos.map(({ key }) => fileQuery(key)) });
   const post: Post = {
     ...input,
     id: stored?.id ?? "",
-    images: photos.map((photo) => ({
-      ...(stored?.images.find(({ key }) => key === photo.key) ?? UNMEASURED),
+    images: photos.map((photo, index) => ({
       ...photo,
+      width: files[index]?.data?.width ?? 3,
+      height: files[index]?.data?.height ?? 2,
+      placeholder: "",
     })),
     audienceNames: useAudienceNames(input.audienceGroupIds),
     publishAt: input.publishAt ?? toIso(now),
