@@ -13,3 +13,13 @@ test("tabs have addresses, and the browser's back button follows them", async ({
   await page.goBack();
   await expect(page.getByRole("tab", { name: "Feed" })).toHaveAttribute("aria-selected", "true");
 });
+
+test("a screen whose download failed can be tried again", async ({ page, community }) => {
+  await page.route("**/lateScreens-*", (route) => route.abort());
+  await openApp(page, community, { as: await community.join({ name: "Wren Sampleton" }) });
+  await openTab(page, "Me");
+  await expect(text(page, "This could not be loaded")).toBeVisible();
+  await page.unroute("**/lateScreens-*");
+  await page.getByRole("button", { name: "Try again" }).click();
+  await expect(text(page, "Wren Sampleton")).toBeVisible();
+});

@@ -1,9 +1,8 @@
 import type { Role } from "@tribal-news/contract";
-import { type PropsWithChildren, type ReactElement, Suspense } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { CrashBoundary } from "../components/CrashBoundary";
 import { EmptyState } from "../components/EmptyState";
 import { Screen } from "../components/Screen";
-import { Skeletons } from "../components/Skeletons";
 import { strings } from "../i18n/en";
 import { useUser } from "../store/session";
 import { withAccount } from "./signInFlow";
@@ -42,14 +41,5 @@ export function ScreenGate({
       </Screen>
     );
   }
-  const loading = (
-    <Screen title={title}>
-      <Skeletons />
-    </Screen>
-  );
-  return (
-    <CrashBoundary>
-      <Suspense fallback={loading}>{children}</Suspense>
-    </CrashBoundary>
-  );
+  return <CrashBoundary>{children}</CrashBoundary>;
 }

@@ -1,5 +1,5 @@
 import type { Answer, FormField, MyForm, Submission } from "@tribal-news/contract";
-import { lazy, memo, type ReactElement, Suspense, useCallback, useEffect, useRef } from "react";
+import { memo, type ReactElement, useCallback, useEffect, useRef } from "react";
 import { type Control, useController } from "react-hook-form";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
@@ -13,11 +13,11 @@ import { shared } from "../../styles/shared";
 import { type AnswerValues, nameAt, toAnswers } from "./answerValues";
 import { styles } from "./FormEditor.styles";
 import { FormSurround } from "./FormSurround";
+import { LateSignaturePad } from "./LateSignaturePad";
 import { Question } from "./Question";
 import { useAnswerForm } from "./useAnswerForm";
 import { useSubmission } from "./useSubmission";
 
-const SignaturePad = lazy(async () => ({ default: (await import("./SignaturePad")).SignaturePad }));
 const words = strings.forms.fill;
 
 interface BoundQuestionProps {
@@ -64,6 +64,7 @@ export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement
   );
 
   const flow = useSubmission(form, editor, onSubmitted);
+  const isSigning = flow.stage === "signing";
   const hasDraft = hasUnsent || form.draft !== null;
   const footer = (
     <>
@@ -97,10 +98,8 @@ export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement
           {form.requiresSignature && <AppText tone="secondary">{words.willSign}</AppText>}
         </FormSurround>
       </View>
-      {flow.stage === "signing" && (
-        <Suspense>
-          <SignaturePad onSigned={flow.sign} onClose={flow.stopSigning} />
-        </Suspense>
+      {(form.requiresSignature || isSigning) && (
+        <LateSignaturePad isOpen={isSigning} onSigned={flow.sign} onClose={flow.stopSigning} />
       )}
     </Screen>
   );
