@@ -1,3 +1,4 @@
+import { DAY } from "@tribal-news/contract";
 import { setStringAsync } from "expo-clipboard";
 import {
   goTo,
@@ -99,6 +100,20 @@ test("a retry after a lost reply and a restart sends nothing twice", async () =>
   await pressWhenReady("Send alert now");
   await sees("Manage alert");
   expect(await sent()).toHaveLength(1);
+});
+
+test("a retry days after a lost reply does not pass for a new alert", async () => {
+  await sendWithLostReply();
+  await returnToEditor();
+  await press("Review and send");
+  const { now } = Date;
+  const later = jest.spyOn(Date, "now").mockImplementation(() => now() + 3 * DAY);
+  try {
+    await pressWhenReady("Send alert now");
+    await sees(/^This alert went out/);
+  } finally {
+    later.mockRestore();
+  }
 });
 
 test("an alert reworded after a lost reply goes out again only when asked", async () => {
@@ -259,4 +274,18 @@ test("an order leads to the evacuation alert in effect, which is raised and neve
   await goTo("Tabs");
   await screen.findByRole("button", { name: /^Emergency: Evacuation order/ });
   expect(takeover()).toBeNull();
+});
+
+test("an update is written with no signal, and sent by hand when there is one", async () => {
+  const { standIn, prepared, sent } = await manageWarning();
+  await setSignal(standIn, false);
+  await reopenApp();
+  await goTo("AlertControl", { id: prepared.id });
+  await press("Send an update");
+  await type("What has changed", "The wind has dropped.");
+  await press("Review and send");
+  await setSignal(standIn, true);
+  await pressWhenReady("Send update now");
+  await sees("Update sent");
+  expect((await sent())[0].alert.updates).toMatchObject([{ text: "The wind has dropped." }]);
 });

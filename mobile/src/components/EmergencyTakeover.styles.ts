@@ -3,6 +3,5 @@ import { colours } from "../styles/tokens";
 
 export const styles = StyleSheet.create({
   cover: { flex: 1, backgroundColor: colours.emergency },
-  page: { flex: 1, backgroundColor: colours.surface },
-  content: { flexGrow: 1, justifyContent: "space-between" },
+  content: { flexGrow: 1, justifyContent: "space-between", backgroundColor: colours.surface },
 });

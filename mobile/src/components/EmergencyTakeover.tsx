@@ -43,7 +43,7 @@ export function EmergencyTakeover(): ReactElement | null {
         <ScrollView
           key={post.id}
           tabIndex={0}
-          style={styles.page}
+          style={shared.fill}
           contentContainerStyle={[shared.column, styles.content, { paddingBottom: bottom }]}
         >
           <View>

@@ -3,6 +3,7 @@ import { alertAdvice } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { sentAlertQuery } from "../../api/alerts";
+import { alertsQuery } from "../../api/feed";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -34,7 +35,9 @@ export function AlertControlScreen({
   const query = useQuery(sentAlertQuery(id));
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const close = (): void => setSheet(null);
-  const post = query.data;
+  // The console's copy is not kept on the phone, and an update may have to be written with no signal.
+  const inStrip = useQuery(alertsQuery).data?.find((each) => each.id === id);
+  const post = query.data ?? inStrip;
 
   if (!post?.alert || post.status === "draft") {
     return (

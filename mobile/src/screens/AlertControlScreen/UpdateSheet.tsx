@@ -40,22 +40,23 @@ export function UpdateSheet({ post, alert, order, onClose }: UpdateSheetProps): 
   });
   const { reviewed } = sending;
 
+  if (reviewed) {
+    return (
+      <SendSheet isDangerous title={words.confirm} sendLabel={words.send} sending={sending}>
+        <AudienceReach groupIds={post.audienceGroupIds} />
+        <AppText variant="strong">{reviewed.text}</AppText>
+        <AlertPreview title={reviewed.title ?? post.title} alert={afterUpdate(alert, reviewed)} />
+      </SendSheet>
+    );
+  }
   return (
     <BottomSheet
       title={order ? words.raise : words.open}
       onClose={onClose}
       footer={<Button label={strings.sending.review} onPress={sending.review} />}
     >
-      {!reviewed && <NotSent failure={sending.failure} />}
+      <NotSent failure={sending.failure} />
       <UpdateFields form={form} title={post.title} alert={alert} />
-      {/* Inside this sheet, since iOS will not present one modal while another is leaving. */}
-      {reviewed && (
-        <SendSheet isDangerous title={words.confirm} sendLabel={words.send} sending={sending}>
-          <AudienceReach groupIds={post.audienceGroupIds} />
-          <AppText variant="strong">{reviewed.text}</AppText>
-          <AlertPreview title={reviewed.title ?? post.title} alert={afterUpdate(alert, reviewed)} />
-        </SendSheet>
-      )}
     </BottomSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { HOUR, toMillis } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -18,6 +19,7 @@ import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { shared } from "../../styles/shared";
 import { showToast } from "../../utils/toast";
+import { formatMoment } from "../../utils/when";
 import { alertDraftSchema, blankAlert, hasOwnWords, startedAlert } from "./alertDraft";
 import { styles } from "./AlertEditorScreen.styles";
 import { AlertFields } from "./AlertFields";
@@ -27,16 +29,19 @@ import { type StartingText, StartingTexts } from "./StartingTexts";
 const words = strings.sending.editor;
 
 export function AlertEditorScreen({ navigation }: ScreenProps<"AlertEditor">): ReactElement {
-  const { zone } = useClock();
+  const clock = useClock();
   const [defaultValues] = useState(blankAlert);
   const [isDiscarding, setDiscarding] = useState(false);
-  const form = useForm({ resolver: zodResolver(alertDraftSchema(zone)), defaultValues });
+  const form = useForm({ resolver: zodResolver(alertDraftSchema(clock.zone)), defaultValues });
   const [isStarted, title] = useWatch({ control: form.control, name: ["isStarted", "title"] });
   const sending = useSending(form, {
     draftId: "alert",
     deliver: sendAlert,
-    onSent({ id }) {
-      showToast(words.sent);
+    onSent({ id, publishAt }) {
+      // An old draft whose reply was lost gets that reply now, which must not pass for a new alert.
+      if (publishAt && Date.now() - toMillis(publishAt) > HOUR)
+        showToast(words.wentOut(formatMoment(publishAt, clock)), { tone: "problem" });
+      else showToast(words.sent);
       navigation.replace("AlertControl", { id });
     },
   });
