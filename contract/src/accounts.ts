@@ -5,7 +5,7 @@ import { topicSchema } from "./topics";
 import { z } from "./zod";
 
 export const ROLES = ["member", "staff", "admin", "support"] as const;
-export const roleSchema = z.enum(ROLES);
+const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
 export const personNameSchema = line(100, "Enter a name.");
@@ -21,7 +21,7 @@ export function groupsAfterRoleChange(groupIds: string[], from: Role, to: Role =
 
 const EMAIL_MESSAGE = "Enter an e-mail address, like name@example.org.";
 
-export const emailSchema = z
+const emailSchema = z
   .string(EMAIL_MESSAGE)
   // Copying an address from a contact card or a message brings invisible marks along.
   .overwrite((email) =>
@@ -36,7 +36,7 @@ export const emailSchema = z
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 
-export const newPasswordSchema = prose(MAX_PASSWORD_LENGTH, "Choose a password.").refine(
+const newPasswordSchema = prose(MAX_PASSWORD_LENGTH, "Choose a password.").refine(
   (password) => visibleLength(password.slice(0, 1000)) >= MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );

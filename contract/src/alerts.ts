@@ -8,7 +8,7 @@ export const SEVERITIES = ["emergency", "warning", "advisory"] as const;
 export const severitySchema = z.enum(SEVERITIES);
 export type Severity = z.infer<typeof severitySchema>;
 
-export const alertEndingSchema = z.enum(["allClear", "expired", "withdrawn"]);
+const alertEndingSchema = z.enum(["allClear", "expired", "withdrawn"]);
 export type AlertEnding = z.infer<typeof alertEndingSchema>;
 
 /** How long an ended alert stays in the strip before it joins the list. */
@@ -39,7 +39,7 @@ export const alertUpdateInputSchema = alertInputSchema.partial().extend({
 });
 export type AlertUpdateInput = z.infer<typeof alertUpdateInputSchema>;
 
-export const alertUpdateSchema = z.object({
+const alertUpdateSchema = z.object({
   id: idSchema,
   createdAt: z.string(),
   text: z.string(),

@@ -1,7 +1,7 @@
 import { z } from "./zod";
 
 export const PAGE_SIZE = 20;
-export const MAX_AUDIENCE_GROUPS = 50;
+const MAX_AUDIENCE_GROUPS = 50;
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });

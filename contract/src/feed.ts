@@ -26,7 +26,6 @@ export const MAX_LIKES = 2000;
 export const MAX_IDS_TO_CHECK = 500;
 
 export const postIdsSchema = z.object({ ids: z.array(idSchema) });
-export type PostIds = z.infer<typeof postIdsSchema>;
 
 /** Those of the asked posts that the reader may see, and the `editedAt` of each that has one. */
 export const visiblePostsSchema = postIdsSchema.extend({ edits: z.record(idSchema, z.string()) });

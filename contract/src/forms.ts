@@ -4,7 +4,7 @@ import { line } from "./text";
 import { z } from "./zod";
 
 export const MAX_FORM_FIELDS = 200;
-export const MAX_FIELD_OPTIONS = 200;
+const MAX_FIELD_OPTIONS = 200;
 export const MAX_ANSWER_LENGTH = 20_000;
 /** For a form's questions together, and for one person's answers together, measured as JSON. */
 export const MAX_FORM_SIZE = 200_000;
@@ -81,7 +81,7 @@ export type FormInput = z.infer<typeof formInputSchema>;
 export const formChangesSchema = formInputSchema.partial();
 export type FormChanges = z.infer<typeof formChangesSchema>;
 
-export const formSchema = z.object({
+const formSchema = z.object({
   id: idSchema,
   title: z.string(),
   fields: z.array(storedField),
@@ -99,7 +99,7 @@ export type ManagedForm = z.infer<typeof managedFormSchema>;
 const answerSchema = z.union([z.string(), z.number(), z.boolean(), z.array(z.string()), z.null()]);
 export type Answer = z.infer<typeof answerSchema>;
 
-export const answersSchema = z.record(z.string(), answerSchema);
+const answersSchema = z.record(z.string(), answerSchema);
 export type Answers = z.infer<typeof answersSchema>;
 
 const TOO_MUCH = "These answers are too long to send. Shorten them, or attach a file instead.";

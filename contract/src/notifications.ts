@@ -4,7 +4,7 @@ import { prose } from "./text";
 import { topicSchema } from "./topics";
 import { z } from "./zod";
 
-export const targetTypeSchema = z.enum(["post", "form", "request", "ticket"]);
+const targetTypeSchema = z.enum(["post", "form", "request", "ticket"]);
 export type TargetType = z.infer<typeof targetTypeSchema>;
 
 /** `unread` counts among this many of the newest items, so that it costs the same in any Inbox. */
@@ -40,7 +40,6 @@ export const readAllInputSchema = z.object({
   /** The newest item that the person was shown. Anything that arrived after it stays unread. */
   throughId: idSchema.optional(),
 });
-export type ReadAllInput = z.infer<typeof readAllInputSchema>;
 
 export const noticeInputSchema = z
   .object({

@@ -16,10 +16,10 @@ export const CATEGORIES = ["news", "event", "job", "document", "form"] as const;
 export const categorySchema = z.enum(CATEGORIES);
 export type Category = z.infer<typeof categorySchema>;
 
-export const postKindSchema = z.enum(["standard", "pressRelease", "alert"]);
+const postKindSchema = z.enum(["standard", "pressRelease", "alert"]);
 export type PostKind = z.infer<typeof postKindSchema>;
 
-export const postStatusSchema = z.enum(["draft", "published", "archived"]);
+const postStatusSchema = z.enum(["draft", "published", "archived"]);
 export type PostStatus = z.infer<typeof postStatusSchema>;
 
 export const MAX_POST_IMAGES = 10;

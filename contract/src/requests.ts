@@ -3,8 +3,8 @@ import { mediaKeySchema, storedFileSchema } from "./media";
 import { isBlankText, line, prose, visibleLength } from "./text";
 import { z } from "./zod";
 
-export const MIN_REASON_LENGTH = 5;
-export const MAX_REPLY_LENGTH = 2000;
+const MIN_REASON_LENGTH = 5;
+const MAX_REPLY_LENGTH = 2000;
 
 const requestStatusSchema = z.enum(["pending", "authorized", "rejected", "corrected"]);
 export type RequestStatus = z.infer<typeof requestStatusSchema>;

@@ -3,8 +3,8 @@ import { mediaKeySchema, storedFileSchema } from "./media";
 import { line, prose } from "./text";
 import { z } from "./zod";
 
-export const MAX_SUBJECT_LENGTH = 100;
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_SUBJECT_LENGTH = 100;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_TICKET_MESSAGES = 500;
 
 const ticketStatusSchema = z.enum(["open", "answered", "closed"]);

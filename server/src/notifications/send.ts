@@ -108,11 +108,3 @@ export async function reaimNotificationsOf(tx: Tx, post: Post): Promise<void> {
       .execute();
   }
 }
-
-export async function forgetNotificationsAbout(tx: Tx, target: Target): Promise<void> {
-  await tx
-    .deleteFrom("notifications")
-    .where("targetId", "=", target.id)
-    .where("targetType", "=", target.type)
-    .execute();
-}

@@ -9,7 +9,7 @@ import { createDatabase } from "./postgresCluster";
 export { PASSWORD };
 
 /** Settings for an empty store on the database that this run of the suite uses. */
-export async function emptyDatabase() {
+async function emptyDatabase() {
   const clusterUrl = inject("postgresUrl");
   return clusterUrl ? { DATABASE_URL: await createDatabase(clusterUrl) } : {};
 }
