@@ -24,6 +24,6 @@ try {
   }
 } finally {
   await command.remove();
-  cluster.remove();
+  await cluster.remove();
   rmSync(folder, { recursive: true, force: true });
 }

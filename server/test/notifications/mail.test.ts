@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { createUser } from "../../src/accounts/users";
-import { setClock, testCommunity } from "../support";
+import { PASSWORD, setClock, testCommunity } from "../support";
 import { BAND, sendAlert, STAFF, startMailServer, until, updateAlert } from "./support";
 
 /** A community with a mail server and `count` band members, `m0@example.org` and on. */
@@ -98,20 +98,24 @@ test("an unsent order is dropped when the all-clear overtakes it", async () => {
 });
 
 test("an all-clear never passes an order that is still on its way to the same person", async () => {
-  const { post, admin, warn, app } = await setUp(1);
+  const { post, admin, warn, app, store, delivery } = await setUp(1);
   let accept;
   post.answer = () => new Promise((resolve) => (accept = resolve));
   const alert = await warn();
   await until(() => expect(post.tried).toHaveLength(1));
   post.answer = () => undefined;
   await updateAlert(admin, alert, { text: "Go home.", allClear: true });
-  await new Promise((resolve) => setTimeout(resolve, 300));
+  // Once the all-clear's letter is in the queue, the same step would have taken it if it could.
+  const letters = store.db.selectFrom("alertLetters").select("round");
+  await until(async () => expect(await letters.execute()).toEqual([{ round: 2 }]));
   accept();
   await app.jobs.runAll();
   expect(post.letters.map(({ subject }) => subject.split(":")[0])).toEqual([
     "EMERGENCY",
     "ALL CLEAR",
   ]);
+  expect(post.letters[0].messageId).not.toBe(post.letters[1].messageId);
+  expect(await delivery(alert)).toMatchObject({ addressed: 1, mailed: 1, waiting: 0 });
 });
 
 test("nothing is mailed after the alert has expired", async () => {
@@ -125,11 +129,33 @@ test("nothing is mailed after the alert has expired", async () => {
 });
 
 test("someone taken out of the audience gets no waiting letter", async () => {
-  const { post, admin, ids, recipients, runAt } = await duringOutage(2);
+  const { post, admin, ids, recipients, runAt, alert, delivery } = await duringOutage(2);
   await admin.patch(`/admin/users/${ids[0]}`, { groupIds: [] });
   post.isDown = false;
   await runAt("02:10:00");
   expect(recipients()).toEqual(["m1@example.org"]);
+  expect(await delivery(alert)).toMatchObject({ addressed: 1, mailed: 1, waiting: 0 });
+});
+
+test("a deleted account's letter stops counting as waiting", async () => {
+  const { post, warn, delivery, join, app } = await setUp(2);
+  const leaver = await join({ groupIds: [BAND] });
+  post.isDown = true;
+  const alert = await warn();
+  await app.jobs.runAll();
+  await leaver.delete("/me", { password: PASSWORD });
+  expect(await delivery(alert)).toMatchObject({ addressed: 2, waiting: 2 });
+});
+
+test("addresses that hang, or make the mail server hang up, stop no other", async () => {
+  const { post, warn, delivery } = await setUp(40);
+  let accept;
+  const stuck = new Promise((resolve) => (accept = resolve));
+  const troubles = [stuck, ...Array(6).fill(["hang up", 0, 0, 0, 0, 0]).flat()];
+  post.answer = () => troubles.shift();
+  const alert = await warn();
+  await until(async () => expect(await delivery(alert)).toMatchObject({ mailed: 33, waiting: 7 }));
+  accept();
 });
 
 test("an emergency's letters go ahead of an advisory's", async () => {

@@ -53,27 +53,33 @@ export async function listen({ url }, client) {
   return stream;
 }
 
-/** A mail server on loopback. `answer(address)` may wait, or return a code to refuse with. */
+/**
+ * A mail server on loopback. `answer(address)` may wait, or return a code to refuse with or
+ * "hang up". `confirm()` may wait before a letter that has arrived is acknowledged.
+ */
 export async function startMailServer() {
-  const post = { letters: [], tried: [], isDown: false, answer: async () => undefined };
+  const post = { letters: [], tried: [], isDown: false, answer() {}, confirm() {} };
   const refusal = (responseCode) => Object.assign(new Error("No"), { responseCode });
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 50,
     onMailFrom: (_from, _session, done) => done(post.isDown ? refusal(421) : undefined),
-    async onRcptTo({ address }, _session, done) {
+    async onRcptTo({ address }, session, done) {
       post.tried.push(address);
       const code = await post.answer(address);
-      done(code && refusal(code));
+      if (code !== "hang up") return done(code && refusal(code));
+      [...server.connections].find(({ id }) => id === session.id).close();
     },
     async onData(data, { envelope }, done) {
-      const { subject, text } = await simpleParser(data);
+      const { subject, text, messageId } = await simpleParser(data);
       post.letters.push({
         to: envelope.rcptTo.map(({ address }) => address).join(),
         subject,
         text,
+        messageId,
       });
+      await post.confirm();
       done();
     },
   });

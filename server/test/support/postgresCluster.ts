@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { chownSync, existsSync, mkdtempSync, readdirSync, writeFileSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
@@ -59,9 +60,11 @@ export async function startPostgres({ durable = false } = {}) {
     url: `postgres://news:${password}@127.0.0.1:${port}`,
     start,
     stop,
-    remove() {
+    // A suite's databases take many seconds to delete. Done in one call, that would stall Vitest's
+    // own process past its deadline for ending the last worker.
+    async remove() {
       stop();
-      rmSync(folder, { recursive: true, force: true });
+      await rm(folder, { recursive: true, force: true });
     },
   };
 }
