@@ -111,6 +111,7 @@ test("a closed form's draft is read-only, with a notice, and can be discarded", 
   await fill();
 
   expect(screen.getByText(/This form is closed/)).toBeOnTheScreen();
+  expect(screen.getByText("Your draft, which was not submitted")).toBeOnTheScreen();
   expect(screen.getByText("Wren")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Submit" })).toBeNull();
   await press("Discard draft");

@@ -473,6 +473,7 @@ const forms = {
     notResubmitted: "Your changes are a draft until you resubmit.",
     closed: "This form is closed. It can no longer be changed or submitted.",
     withdrawn: "This form is no longer available to you. Your draft is kept on this device.",
+    unsentDraft: "Your draft, which was not submitted",
     savedOnPhone: "Draft saved on this device",
     saved: "Draft saved",
     discard: "Discard draft",
