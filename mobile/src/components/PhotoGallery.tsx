@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { strings } from "../i18n/en";
 import { Icon } from "./Icon";
 import { Photo, type Pictured, shapeOf } from "./Photo";
@@ -8,8 +8,8 @@ import { styles } from "./PhotoGallery.styles";
 import { PhotoViewer } from "./PhotoViewer";
 import { Touchable } from "./Touchable";
 
-const TALLEST_SHAPE = 0.7;
-const WIDEST_SHAPE = 3;
+/** The share of the window's height that the first photo may take, so that the title shows too. */
+const MOST_OF_WINDOW = 0.6;
 
 interface PhotoGalleryProps {
   pictures: Pictured[];
@@ -20,6 +20,7 @@ interface PhotoGalleryProps {
 /** The first photo large and the rest two to a row. Each opens full screen, with all the others. */
 export function PhotoGallery({ pictures, part }: PhotoGalleryProps): ReactElement | null {
   const [opened, setOpened] = useState<number | null>(null);
+  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
   const isInFront = useIsFocused();
   if (pictures.length <= (part === "rest" ? 1 : 0)) return null;
   return (
@@ -28,7 +29,7 @@ export function PhotoGallery({ pictures, part }: PhotoGalleryProps): ReactElemen
         const isLead = index === 0;
         if (part && isLead !== (part === "lead")) return null;
         const isAloneInRow = index % 2 === 1 && index === pictures.length - 1;
-        const leadShape = Math.min(WIDEST_SHAPE, Math.max(TALLEST_SHAPE, shapeOf(picture)));
+        const aspectRatio = isLead ? shapeOf(picture) : isAloneInRow ? 2 : 4 / 3;
         const name = strings.media.photoNumber(index + 1, pictures.length);
         return (
           <Touchable
@@ -40,8 +41,9 @@ export function PhotoGallery({ pictures, part }: PhotoGalleryProps): ReactElemen
             <Photo
               picture={picture}
               width={isLead || isAloneInRow ? 960 : 480}
-              fit={picture.width ? "cover" : "contain"}
-              style={{ width: "100%", aspectRatio: isLead ? leadShape : isAloneInRow ? 2 : 4 / 3 }}
+              // The first is often a poster, with words out to its edges.
+              fit={isLead ? "contain" : "cover"}
+              style={{ width: "100%", alignSelf: "center", aspectRatio, maxHeight }}
             />
             {isLead && (
               <View style={styles.corner}>
