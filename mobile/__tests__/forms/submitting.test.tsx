@@ -4,16 +4,6 @@ import { TextField } from "../../src/components/TextField";
 import { press, screen, setSignal, type, waitFor } from "../support/app";
 import { NAME, officeWith } from "./office";
 
-// Jest draws nothing and has no phone disk, so a one-pixel PNG stands for the captured pad.
-jest.mock("../../src/device/signatureImage", () => ({
-  withImageOf(_view, filename, send) {
-    const png =
-      "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==";
-    const body = new (jest.requireActual("form-data"))();
-    body.append("file", jest.requireActual("node:buffer").Buffer.from(png, "base64"), { filename });
-    return send(body);
-  },
-}));
 jest.mock("../../src/components/TextField", () => ({
   TextField: jest.fn(jest.requireActual("../../src/components/TextField").TextField),
 }));

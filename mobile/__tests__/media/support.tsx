@@ -1,3 +1,4 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { render } from "@testing-library/react-native";
 import { stored } from "expo-file-system";
@@ -21,7 +22,7 @@ export async function mount(part, { as } = {}) {
   stopApp = await startApp();
   render(
     <QueryClientProvider client={serverCache}>
-      {part}
+      <NavigationContainer>{part}</NavigationContainer>
       <ToastHost />
     </QueryClientProvider>,
   );
