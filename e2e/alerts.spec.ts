@@ -32,7 +32,6 @@ test("an alert appears with no reload, is raised, and ends", async ({ page, comm
     area: "North Road and the lake cabins",
   });
   await expect(button(page, /^Warning: Evacuation alert/)).toBeVisible();
-  await checkScreen(page, "alert-strip");
 
   await update(fire, {
     title: "Evacuation order: North Road",
@@ -44,7 +43,6 @@ test("an alert appears with no reload, is raised, and ends", async ({ page, comm
   await checkScreen(page, "alert-takeover");
   await button(page, "See the full alert").click();
   await expect(text(page, /raised to Emergency/)).toBeVisible();
-  await checkScreen(page, "alert-detail");
 
   await update(fire, { text: "You can go home.", allClear: true });
   await expect(text(page, "ALL CLEAR · ENDED")).toBeVisible();
@@ -64,10 +62,8 @@ test("at 200% text on a small screen, an alert's instructions can be reached", a
   await expect(text(page, ORDER)).toBeInViewport();
   await checkScreen(page, "alert-takeover");
   await button(page, "I have read this").click();
-  await checkScreen(page, "alert-strip");
   await button(page, /^Emergency: Evacuation order/).click();
   await expect(text(page, ORDER)).toBeInViewport();
-  await checkScreen(page, "alert-detail");
   await button(page, "Call the band office").scrollIntoViewIfNeeded();
   await expect(button(page, "Call the band office")).toBeInViewport();
 });

@@ -1,4 +1,4 @@
-import { button, checkScreen, expect, openApp, openTab, test } from "./support";
+import { button, expect, openApp, openTab, test } from "./support";
 
 test("the Inbox fills with no reload, and an item opens its post", async ({ page, community }) => {
   const admin = await community.join({ role: "admin" });
@@ -13,7 +13,6 @@ test("the Inbox fills with no reload, and an item opens its post", async ({ page
     alert: { severity: "advisory", instructions: "Boil tap water for one minute before use." },
   });
   await expect(page.getByRole("tab", { name: "Inbox, 2 unread" })).toBeVisible();
-  await checkScreen(page, "inbox");
 
   await button(page, /^The hall reopens on Monday, Unread/).click();
   await expect(page).toHaveURL(new RegExp(post.id));

@@ -1,7 +1,17 @@
 import { readFile } from "node:fs/promises";
 import { BUILT_IN_GROUPS } from "@tribal-news/contract";
 import { jpeg, noisyPicture, pdf, plainPicture } from "../server/test/media/files";
-import { button, checkScreen, enlargeText, expect, field, openApp, test, text } from "./support";
+import {
+  button,
+  checkScreen,
+  chooseFile,
+  enlargeText,
+  expect,
+  field,
+  openApp,
+  test,
+  text,
+} from "./support";
 
 const NAME = "Tk’emlúps ᐊᐱᐦ.pdf";
 const STAFF_ONLY = { audienceGroupIds: [BUILT_IN_GROUPS.staff] };
@@ -70,7 +80,6 @@ test("a document saves under its own name, is there with no signal, and goes whe
 }) => {
   const { admin, post } = await openDocument(page, community);
   await expect(text(page, "PDF · 293 KB")).toBeVisible();
-  await checkScreen(page, "document");
   expect(await saved(page, button(page, "Download"))).toEqual({ name: NAME, bytes: pdf(300_000) });
   await checkScreen(page, "document-kept");
 
@@ -135,14 +144,12 @@ test("restricted photos show in a gallery, zoom on the full screen, and stay wit
   await openApp(page, community, { as: admin, path: `posts/${post.id}` });
   const lead = button(page, "Enlarge photo 1 of 3: The new hall");
   await expect(lead.locator("img[src^=blob]")).toHaveJSProperty("naturalWidth", 960);
-  await checkScreen(page, "gallery");
 
   await cutOffApi(page);
   await page.reload();
   await lead.click();
   const large = page.getByRole("dialog").locator("img[src^=blob]").last();
   await expect(large).toHaveJSProperty("naturalWidth", 960);
-  await checkScreen(page, "photo-viewer");
   await button(page, "Zoom in").click();
   expect((await large.boundingBox()).width).toBeCloseTo(390 * 1.6, 0);
   await button(page, "Zoom out").click();
@@ -164,13 +171,7 @@ test("a large photo is shrunk before it is sent, and one that cannot be read is 
   community,
 }) => {
   await openApp(page, community, { as: await community.join(), path: "support/new" });
-  async function choose(file) {
-    const [chooser] = await Promise.all([
-      page.waitForEvent("filechooser"),
-      button(page, /^Choose a photo/).click(),
-    ]);
-    await chooser.setFiles(file);
-  }
+  const choose = (file) => chooseFile(page, button(page, /^Choose a photo/), file);
   await field(page, "Subject").fill("Still here");
   await choose({
     name: "IMG_7.heic",

@@ -3,9 +3,8 @@ import { join, resolve } from "node:path";
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
 import { CHROMIUM } from "../e2e/support/chromium";
+import { joinDemo } from "../e2e/support/demo";
 import { openApp, text, WEB_DIR } from "../e2e/support/index";
-import { seedDemo } from "../server/src/demo/seed";
-import { clientFor } from "../server/test/support/client";
 import { startCommunity } from "../server/test/support/community";
 
 const FOLDER = resolve(process.env.SCREENSHOT_DIR ?? "docs/images");
@@ -38,12 +37,7 @@ async function photograph(name, as, path, prepare) {
 }
 
 try {
-  const people = {};
-  for (const { role, email, password } of await seedDemo(community.app)) {
-    const session = await community.guest.post("/auth/login", { email, password });
-    people[role] = clientFor(community.url, session);
-  }
-  const { member, admin } = people;
+  const { member, admin } = await joinDemo(community);
   const { alerts, pinned } = await member.get("/feed");
 
   await photograph("feed", member, "feed");

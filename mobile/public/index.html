@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#1D1283" />
     <title>Community News</title>
     <link rel="manifest" href="/app/manifest.json" />
+    <link rel="icon" href="/app/icon-192.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <style>
       @font-face {
