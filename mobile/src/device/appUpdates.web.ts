@@ -35,7 +35,10 @@ async function register(onReady: OnReady): Promise<void> {
 
   follow();
   registration.addEventListener("updatefound", follow);
-  serviceWorker.addEventListener("controllerchange", () => (running = serviceWorker.controller));
+  serviceWorker.addEventListener("controllerchange", () => {
+    isOutdated ||= !!running;
+    running = serviceWorker.controller;
+  });
   // An app on the home screen is resumed for weeks, and never reloaded.
   document.addEventListener("visibilitychange", () => document.hidden || check());
   setInterval(check, HOUR);
