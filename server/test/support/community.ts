@@ -62,7 +62,7 @@ export async function startCommunity({ env = {}, inMemory = false, prepare, ...o
     stop,
     async close() {
       await stop();
-      if (!env.DATA_DIR) await rm(dataDir, { recursive: true, force: true });
+      if (!env.DATA_DIR) await rm(dataDir, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }
