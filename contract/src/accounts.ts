@@ -12,9 +12,9 @@ export const personNameSchema = line(100, "Enter a name.");
 
 const isStaffRole = (role: Role): boolean => role === "staff" || role === "admin";
 
-/** A staff role always comes with the Staff group, and taking the role away removes it. */
-export function groupsAfterRoleChange(groupIds: string[], from: Role, to: Role = from): string[] {
-  if (!isStaffRole(from) && !isStaffRole(to)) return groupIds;
+/** Giving a staff role adds the Staff group, and taking it away removes it. */
+export function groupsAfterRoleChange(groupIds: string[], from: Role, to?: Role): string[] {
+  if (!to || !(isStaffRole(from) || isStaffRole(to))) return groupIds;
   const others = groupIds.filter((id) => id !== BUILT_IN_GROUPS.staff);
   return isStaffRole(to) ? [...others, BUILT_IN_GROUPS.staff] : others;
 }

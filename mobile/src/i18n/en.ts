@@ -276,7 +276,6 @@ const office = {
       admin: "Joins the Staff group and uses the whole console",
       support: "Answers support tickets",
     } satisfies Record<Role, string>,
-    staffStay: "Staff and administrators are always in the Staff group.",
     addSeveral: "Add several to a group",
     next: (count: number) => (count === 0 ? "Choose people" : `Add ${count}`),
     addTitle: (count: number) => `Add ${count === 1 ? "1 person" : `${count} people`} to a group`,

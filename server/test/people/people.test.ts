@@ -51,8 +51,6 @@ test("the Staff group comes and goes with the role, from the very next request",
   expect(await postStatus()).toBe(200);
   expect((await change(person, { role: "staff" })).groupIds).toEqual([band, staff]);
   expect((await person.send("GET", "/admin/users")).status).toBe(403);
-  expect((await change(person, { groupIds: [residents] })).groupIds).toEqual([residents, staff]);
-  expect(await postStatus()).toBe(200);
   expect((await change(person, { role: "support", groupIds: [band, staff] })).groupIds).toEqual([
     band,
   ]);
@@ -115,4 +113,16 @@ test("counts and order stay true through any changes of role and group", async (
     }),
     { seed: 7, numRuns: 60 },
   );
+});
+
+test("an administrator who is taken out of Staff keeps the console and reads no staff posts", async () => {
+  const community = await testCommunity();
+  const [admin, contractor] = [
+    await community.join({ role: "admin" }),
+    await community.join({ role: "admin" }),
+  ];
+  const post = await admin.publish({ audienceGroupIds: [staff] });
+  await admin.patch(`/admin/users/${contractor.user.id}`, { groupIds: [] });
+  expect((await contractor.send("GET", `/posts/${post.id}`)).status).toBe(404);
+  expect((await contractor.send("GET", "/admin/posts")).status).toBe(200);
 });

@@ -47,7 +47,6 @@ export function AccessSheet({
       {groups.data ? (
         <ManyOfField
           label={strings.common.groups}
-          hint={words.staffStay}
           choices={groups.data.map(({ id, name }) => ({ label: name, value: id }))}
           value={groupsAfterRoleChange(groupIds, person.role, role)}
           onChange={(ids) => setChange({ role, groupIds: ids })}
