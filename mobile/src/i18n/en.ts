@@ -605,7 +605,7 @@ const editor = {
   livePublishAtHint: "Changing this moves the post in the feed.",
 
   unsent: "Your changes are kept on this device until you save them.",
-  keptOffline: "You're offline. This is kept on this device: save it again when you have a signal.",
+  keptOffline: "You're offline. Your words are kept on this device.",
   mayHaveLanded:
     "Your last save was not confirmed, and may have gone out. Saving again makes no second post.",
   unsentPost: "Not sent yet",
