@@ -77,6 +77,6 @@ export async function stockUp(isStopped: () => boolean): Promise<void> {
   const user = currentUser();
   if (!user) return;
   // The editors need the groups.
-  const replies = [likedIdsQuery, formsQuery, ...(user.role === "admin" ? [groupsQuery] : [])];
+  const replies = [likedIdsQuery, ...(user.role === "admin" ? [groupsQuery] : []), formsQuery];
   for (const reply of replies) if (!isStopped()) await stockReply(reply);
 }
