@@ -11,12 +11,17 @@ import { type Letter, MAIL_CONNECTIONS, type Mailer } from "./mailer";
 
 /** Between steps, while readers wait. Mail then keeps going, on a small share of the server. */
 const REST_IN_A_CROWD = 0.05 * SECOND;
+const REST_AFTER_FAULT = 5 * SECOND;
 
 interface MailError extends Error {
   code?: string;
   command?: string;
+  response?: string;
   responseCode?: number;
 }
+
+/** A refusal of this sender, such as a missing sign-in, which the band office can put right. */
+const POLICY_REFUSAL = /^(530|\d+[ -]5\.7\.)/;
 
 function compose({ email, post, round, queuedAt }: HeldLetter, community: Community): Letter {
   const isPublic = post.audienceGroupIds.length === 0;
@@ -40,6 +45,7 @@ export class Courier {
   #tried: { letter: HeldLetter; state: LetterState }[] = [];
   /** Each rests one connection, until a letter gets through or the courier is started again. */
   #serverFaults = 0;
+  #restart?: NodeJS.Timeout;
   #isStepDue = false;
   #stepping?: Promise<void>;
 
@@ -112,18 +118,27 @@ export class Courier {
     }
   }
 
+  #restConnection(): void {
+    this.#serverFaults++;
+    // The regular check cannot end the rest, since it waits for any connection that is stuck.
+    clearTimeout(this.#restart);
+    this.#restart = setTimeout(() => this.start(), REST_AFTER_FAULT).unref();
+  }
+
   async #send(letter: Letter): Promise<LetterState> {
     try {
       await this.mailer.send(letter);
       this.#serverFaults = 0;
       return this.mailer.delivers ? "mailed" : "filed";
     } catch (error) {
-      const { code, command, responseCode = 500 } = error as MailError;
+      const { code, command, response = "", responseCode = 500 } = error as MailError;
       // Not the message: a mail server's reply repeats the address.
       this.app.log.warn({ code, command, responseCode }, "an alert e-mail was not accepted");
       const isAddress = code === "EENVELOPE" && (command === "RCPT TO" || command === "API");
-      if (!isAddress && code !== "EMESSAGE") this.#serverFaults++;
-      return isAddress && responseCode >= 500 ? "failed" : "waiting";
+      if (!isAddress && code !== "EMESSAGE") this.#restConnection();
+      return isAddress && responseCode >= 500 && !POLICY_REFUSAL.test(response)
+        ? "failed"
+        : "waiting";
     }
   }
 }

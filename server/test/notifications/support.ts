@@ -58,8 +58,8 @@ export async function listen({ url }, client) {
  * "hang up". `confirm()` may wait before a letter that has arrived is acknowledged.
  */
 export async function startMailServer() {
-  const post = { letters: [], tried: [], isDown: false, answer() {}, confirm() {} };
-  const refusal = (responseCode) => Object.assign(new Error("No"), { responseCode });
+  const post = { letters: [], tried: [], isDown: false, reason: "No", answer() {}, confirm() {} };
+  const refusal = (responseCode) => Object.assign(new Error(post.reason), { responseCode });
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
