@@ -44,13 +44,16 @@ export async function searchShelf(db: Db, query: ShelfQuery, q: string): Promise
   const rare = await findRareWord(db, words.slice(0, WORDS_COUNTED));
   if (rare === undefined) return readShelf(db, query, holdsAll(words));
 
-  // A cross join makes SQLite start from the word.
+  // Not a join, which either engine may start from the shelf when it lacks statistics.
   const { rows } = await sql<Position>`
-    select distinct entry.at, entry."postId" as id
-    from (${postsHolding(rare)}) as hit cross join "shelfEntries" as entry
-    where entry."postId" = hit."postId"
-      and entry."audienceKey" in (${sql.join(postKeys(query.reader))})
-      and ${isShelved(query)} and ${holdsAll(words.filter((word) => word !== rare))}
-    ${firstInOrder(query)}`.execute(db);
+    with found as materialized (
+      select hit."postId" as id, (
+        select entry.at from "shelfEntries" as entry
+        where entry."postId" = hit."postId"
+          and entry."audienceKey" in (${sql.join(postKeys(query.reader))})
+          and ${isShelved(query)} and ${holdsAll(words.filter((word) => word !== rare))}
+        limit 1) as at
+      from (${postsHolding(rare)}) as hit)
+    select distinct at, id from found where at is not null ${firstInOrder(query)}`.execute(db);
   return rows;
 }
