@@ -5,6 +5,7 @@ type Token = ReturnType<MarkdownIt["parse"]>[number];
 type NewToken = (type: string, tag: string, nesting: Token["nesting"]) => Token;
 
 const OPENABLE = /^(https?:\/\/|mailto:|tel:)/i;
+const STOPPED = /[.,:;!?…᙮]["”’)]?$/;
 // Ten digits with nothing between them are left alone: status card numbers look like that.
 const GAP = "[ .\\u00a0\\u2010-\\u2013-]";
 const PHONE_NUMBER = new RegExp(
@@ -15,9 +16,19 @@ function wordsOf(tokens: Token[]): string {
   return tokens
     .map((token) => {
       if (token.children) return wordsOf(token.children);
-      return token.block || token.type.endsWith("break") ? ` ${token.content}` : token.content;
+      return token.type.endsWith("break") ? " " : token.content;
     })
     .join("");
+}
+
+/** A heading or a list item gains a full stop, or it would run on into the next. */
+function sentencesOf(blocks: Token[]): string {
+  return blocks
+    .flatMap((block) => wordsOf([block]).replace(/\s+/g, " ").trim() || [])
+    .map((words, index, { length }) =>
+      index === length - 1 || STOPPED.test(words) ? words : `${words}.`,
+    )
+    .join(" ");
 }
 
 /** Turns images into their alt text, unwraps links that may not open, and links phone numbers. */
@@ -70,7 +81,7 @@ export function safeMarkdown(): MarkdownIt {
 export function plainText(markdown: string, max: number = Infinity): string {
   // An excerpt needs only the opening, with room for the marks and addresses that will be dropped.
   const opening = markdown.slice(0, max * 10);
-  const words = wordsOf(safeMarkdown().parse(opening, {})).replace(/\s+/g, " ").trim();
+  const words = sentencesOf(safeMarkdown().parse(opening, {}));
   if (words.length <= max) return words;
   const characters: string[] = [];
   for (const character of splitGraphemes(words)) {

@@ -54,8 +54,9 @@ test("no mix of marks yields an image, a script, an unclosed link or a link of a
 
 test("plain text keeps the words and cuts between visible characters", () => {
   expect(plainText("# Feast\n\n- **Fri**day\n- [Hall](https://example.org)")).toBe(
-    "Feast Friday Hall",
+    "Feast. Friday. Hall",
   );
+  expect(plainText("Bring:\n\n- a “dish.”\n- a\nchair")).toBe("Bring: a “dish.” a chair");
   expect(plainText("For our children", 12)).toBe("For our…");
   expect(plainText("q̓q̓q̓", 3)).toBe("q̓q̓q̓");
   expect(plainText("q̓q̓q̓q̓", 3)).toBe("q̓q̓…");
