@@ -20,6 +20,8 @@ const NOT_ON_PHONES = [
   ),
 ].map((name) => ({ ...name, message: "Do not count on this on a phone." }));
 
+const resolving = (...extensions) => ({ "import/resolver": { node: { extensions } } });
+
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "**/.cache/", "data/", "test-results/"]),
   expo,
@@ -35,6 +37,7 @@ export default defineConfig([
   },
   {
     files: SOURCE,
+    settings: resolving(".ts", ".tsx"),
     rules: {
       ...typescript.configs.recommended.at(-1).rules,
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
@@ -42,6 +45,11 @@ export default defineConfig([
       "@typescript-eslint/no-redeclare": "off",
       "import/no-cycle": ["error", { ignoreExternal: true }],
     },
+  },
+  // A cycle that only the browser meets runs through a web twin, so it is sought from there.
+  {
+    files: ["mobile/src/**/*.web.{ts,tsx}"],
+    settings: resolving(".web.ts", ".web.tsx", ".ts", ".tsx"),
   },
   {
     files: ["mobile/src/**/*.{ts,tsx}"],
