@@ -19,4 +19,5 @@ export * from "./text";
 export * from "./tickets";
 export * from "./time";
 export * from "./topics";
+export * from "./turns";
 export { z } from "./zod";

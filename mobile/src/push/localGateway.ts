@@ -1,5 +1,5 @@
 import { InfiniteQueryObserver } from "@tanstack/react-query";
-import { type InboxItem, type InboxPage, UNREAD_WINDOW } from "@tribal-news/contract";
+import { type InboxItem, type InboxPage, takingTurns, UNREAD_WINDOW } from "@tribal-news/contract";
 import { hasStatus } from "../api/failure";
 import { fetchInboxPage, inboxQuery } from "../api/notifications";
 import { refreshProfile } from "../api/profile";
@@ -16,7 +16,7 @@ const IN_EFFECT = "alertsInEffect";
 
 const receivers = new Set<PushListener>();
 /** One check at a time, or two could raise the same item. */
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 let isAppRunning = false;
 
 /** Reads past the first page, since an alert in effect may lie under a pile of newer notices. */
@@ -61,12 +61,6 @@ async function raiseNew(owner: string, first: InboxPage): Promise<void> {
   }
   const newest = items[0]?.sentAt ?? mark ?? "";
   if (newest !== mark && currentOwner() === owner) await marks.write(MARK, newest);
-}
-
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const done = turn.then(work);
-  turn = done.catch(() => {});
-  return done;
 }
 
 function check(page: InboxPage): Promise<void> {

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Post } from "@tribal-news/contract";
+import { type Post, sharingTurns, takingTurns } from "@tribal-news/contract";
 import { serverCache } from "../api/serverCache";
 import { CACHE_BYTES } from "../constants/limits";
 import { type Entry, isKept, planCache, POST_ROW, withPosts } from "./cachePlan";
@@ -20,8 +20,7 @@ let openOwner: string | null = null;
 let room = CACHE_BYTES;
 let evictableBytes = 0;
 let stored = new Map<string, string | null>();
-let writing: Promise<void> = Promise.resolve();
-let isDue = false;
+const inTurn = takingTurns();
 
 async function removeAll(keys: string[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
@@ -52,15 +51,9 @@ async function write(owner: string): Promise<void> {
 }
 
 /** Brings the phone in line with React Query. Changes that come during a write share the next one. */
-function mirror(): Promise<void> {
-  if (isDue) return writing;
-  isDue = true;
-  writing = writing.then(async () => {
-    isDue = false;
-    if (openOwner) await write(openOwner).catch(() => {});
-  });
-  return writing;
-}
+const mirror = sharingTurns(inTurn, async () => {
+  if (openOwner) await write(openOwner).catch(() => {});
+});
 
 serverCache.getQueryCache().subscribe((event) => {
   const isChange =
@@ -70,10 +63,10 @@ serverCache.getQueryCache().subscribe((event) => {
 });
 
 /** Finishes what is being written, and stops mirroring. */
-export async function closeCache(): Promise<void> {
-  await writing;
-  openOwner = null;
-  await writing;
+export function closeCache(): Promise<void> {
+  return inTurn(async () => {
+    openOwner = null;
+  });
 }
 
 function readRows<Value>(prefix: string, isWanted: (name: string) => boolean): Value[] {

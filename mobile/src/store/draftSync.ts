@@ -1,4 +1,4 @@
-import { type Answers, type MyForm, sameAnswers, SECOND } from "@tribal-news/contract";
+import { type Answers, type MyForm, sameAnswers, SECOND, takingTurns } from "@tribal-news/contract";
 import debounce from "lodash.debounce";
 import { CallFailure, hasStatus } from "../api/failure";
 import {
@@ -18,14 +18,8 @@ const AUTOSAVE_DELAY = 2 * SECOND;
 const RETRY_DELAY = 30 * SECOND;
 const REFUSED = [404, 409, 413, 422];
 
-let lastInLine: Promise<unknown> = Promise.resolve();
-
 /** Draft calls go one at a time, so that each knows the revision that the last one made. */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const turn = lastInLine.then(work);
-  lastInLine = turn.catch(() => {});
-  return turn;
-}
+const inTurn = takingTurns();
 
 async function deliver(formId: string): Promise<void> {
   const owner = currentOwner();

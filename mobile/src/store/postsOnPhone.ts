@@ -1,4 +1,4 @@
-import { type Post, SECOND } from "@tribal-news/contract";
+import { type Post, SECOND, sharingTurns, takingTurns } from "@tribal-news/contract";
 import debounce from "lodash.debounce";
 import { onFullCheck } from "../api/alertStrip";
 import { cachedPosts } from "../api/cachedPosts";
@@ -44,19 +44,12 @@ async function sync(isStopped: () => boolean): Promise<void> {
 /** After each check with the server, brings the rest of the phone's posts in line. Returns how to stop. */
 export function watchPosts(): () => void {
   let isStopped = false;
-  let turn = Promise.resolve();
-  let isWaiting = false;
-
-  const syncSoon = debounce(() => {
-    if (isWaiting) return;
-    isWaiting = true;
-    turn = turn.then(async () => {
-      isWaiting = false;
-      if (isStopped || useConnection.getState().isOffline) return;
-      // The next check tries again.
-      await sync(() => isStopped).catch(() => {});
-    });
-  }, SECOND);
+  const syncInTurn = sharingTurns(takingTurns(), async () => {
+    if (isStopped || useConnection.getState().isOffline) return;
+    // The next check tries again.
+    await sync(() => isStopped).catch(() => {});
+  });
+  const syncSoon = debounce(() => void syncInTurn(), SECOND);
 
   const stops = [
     onFullCheck(syncSoon),

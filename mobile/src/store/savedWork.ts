@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { takingTurns } from "@tribal-news/contract";
 import { onStoredElsewhere } from "../device/otherTabs";
 import { evictCache } from "./cacheOnPhone";
 import { currentOwner } from "./session";
@@ -13,14 +14,8 @@ export interface Shelf<Value> {
 const rootFor = (owner: string): string => `work:${owner}:`;
 const prefixFor = (owner: string, kind: string): string => `${rootFor(owner)}${kind}:`;
 
-let lastInLine: Promise<unknown> = Promise.resolve();
-
 /** One at a time, or a write that waited for room could land on top of a later one. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastInLine.then(work);
-  lastInLine = turn.catch(() => {});
-  return turn;
-}
+const inTurn = takingTurns();
 
 async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));

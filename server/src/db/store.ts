@@ -1,3 +1,4 @@
+import { takingTurns } from "@tribal-news/contract";
 import { EventEmitter } from "node:events";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
@@ -54,15 +55,12 @@ export async function connectStore(
   }
 
   // Writers wait here rather than at the lock, where they would hold the connections that readers need.
-  let lastWrite: Promise<unknown> = Promise.resolve();
-  function write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    const written = lastWrite.then(() => commit(work));
-    lastWrite = written.catch(() => {});
-    return written;
-  }
+  const inTurn = takingTurns();
+  const write: Store["write"] = (work) => inTurn(() => commit(work));
 
   async function close(): Promise<void> {
-    await lastWrite;
+    // Lets the writes that are in line finish first.
+    await inTurn(async () => {});
     await Promise.all([relay?.close(), db.destroy()]);
   }
 

@@ -1,8 +1,7 @@
-import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS } from "@tribal-news/contract";
+import { MAX_FILE_BYTES, MAX_IMAGE_PIXELS, takingTurns } from "@tribal-news/contract";
 import sharp, { type FailOnOptions, type Metadata, type OutputInfo, type Sharp } from "sharp";
 import { isDiskFull } from "../db/faults";
 import { cutShort, tooManyPixels } from "./refusals";
-import { takingTurns } from "./turns";
 
 export interface PictureFacts {
   width: number;

@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { PictureWidth } from "@tribal-news/contract";
+import { type PictureWidth, takingTurns } from "@tribal-news/contract";
 import sharp from "sharp";
 import { isDiskFull } from "../db/faults";
 import { copyPath, makeFolder, type MediaFolders } from "./folders";
-import { takingTurns } from "./turns";
 
 const MAX_BYTES: Record<PictureWidth, number> = {
   160: 12_000,
