@@ -1,4 +1,5 @@
 import { MINUTE, type Post } from "@tribal-news/contract";
+import { stopAll } from "../utils/stopAll";
 import { alertsQuery, FEED_KEY, type FeedData } from "./feed";
 import { favouritesQuery } from "./likes";
 import { itemsOf } from "./paged";
@@ -58,5 +59,5 @@ export function keepStripAndFeedInStep(): () => void {
       if (hasJoinedList) void refreshQueries(FEED_KEY);
     }),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }

@@ -23,6 +23,13 @@ export const offlineFailure = (): CallFailure =>
 export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
   error instanceof CallFailure && statuses.includes(error.status);
 
+export const hasCode = (error: unknown, code: string): boolean =>
+  error instanceof CallFailure && error.code === code;
+
+/** The server's message for each field that it refused. */
+export const fieldsOf = (error: unknown): Record<string, string> =>
+  error instanceof CallFailure ? error.fields : {};
+
 export const isOfflineFailure = (error: unknown): boolean => hasStatus(error, 0);
 
 export const messageOf = (error: unknown): string =>

@@ -1,6 +1,6 @@
 import type { InfiniteData, UseQueryOptions } from "@tanstack/react-query";
 import type { ConsolePostsQuery, Page, Post, PostChanges } from "@tribal-news/contract";
-import { CallFailure } from "./failure";
+import { hasCode } from "./failure";
 import { http } from "./http";
 import { itemsOf, type PagedOptions, pagedQuery } from "./paged";
 import { ADMIN, serverCache } from "./serverCache";
@@ -47,8 +47,7 @@ async function storeOrFind(key: string, [version, ...older]: PostChanges[]): Pro
   try {
     return await http.post<Post>("/admin/posts", version, key);
   } catch (error) {
-    const hasLanded = error instanceof CallFailure && error.code === "key_reused";
-    if (hasLanded && older.length > 0) return storeOrFind(key, older);
+    if (hasCode(error, "key_reused") && older.length > 0) return storeOrFind(key, older);
     throw error;
   }
 }

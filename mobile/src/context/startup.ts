@@ -19,6 +19,7 @@ import { startDraftSync } from "../store/draftSync";
 import { loadOutbox } from "../store/outbox";
 import { watchPosts } from "../store/postsOnPhone";
 import { currentUser, GUEST } from "../store/session";
+import { stopAll } from "../utils/stopAll";
 import { showToast } from "../utils/toast";
 import { watchConnection } from "./watchConnection";
 import { watchLive } from "./watchLive";
@@ -65,5 +66,5 @@ export async function startApp(): Promise<() => void> {
   await Promise.allSettled([loadTypefaces(), restoreAccount()]);
   stops.push(...SERVICES.map((start) => start()));
   watchForUpdates(offerUpdate);
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }

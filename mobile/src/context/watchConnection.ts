@@ -3,12 +3,12 @@ import { AppState } from "react-native";
 import { exchange } from "../api/transport";
 import { RECONNECT_INTERVAL } from "../constants/limits";
 import { watchNetwork } from "../device/network";
-import { setOffline, useConnection } from "../store/connection";
+import { isOfflineNow, setOffline } from "../store/connection";
 
 /** Looks for the server while offline, so that the banner clears by itself. Returns how to stop. */
 export function watchConnection(): () => void {
   const probe = (): void => {
-    if (useConnection.getState().isOffline && focusManager.isFocused()) {
+    if (isOfflineNow() && focusManager.isFocused()) {
       exchange({ url: "/health" }).catch(() => {});
     }
   };

@@ -16,6 +16,7 @@ import { refreshTickets } from "../api/tickets";
 import { onOwnerChange } from "../store/account";
 import { onReconnect } from "../store/connection";
 import { notePostChanges } from "../store/postsOnPhone";
+import { stopAll } from "../utils/stopAll";
 
 const POLL_INTERVAL = MINUTE;
 /** One write sends several events, which should cost one round of fetches. */
@@ -87,7 +88,7 @@ export function watchLive(): () => void {
 
   return () => {
     isStopped = true;
-    stops.forEach((stop) => stop());
+    stopAll(stops);
     clearInterval(poll);
     flush.cancel();
     stream.close();

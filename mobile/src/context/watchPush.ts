@@ -5,6 +5,7 @@ import { feedLocalGateway, localGateway } from "../push/localGateway";
 import type { PushGateway } from "../push/PushGateway";
 import { onOwnerChange } from "../store/account";
 import { currentUser, GUEST } from "../store/session";
+import { stopAll } from "../utils/stopAll";
 
 const gateway: PushGateway = localGateway;
 
@@ -32,5 +33,5 @@ export function watchPush(): () => void {
       if (previous !== GUEST) await notifier.dismissAll();
     }),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 }

@@ -1,9 +1,8 @@
 import type { Post } from "@tribal-news/contract";
 import { useEffect } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { strings } from "../i18n/en";
 import { editorDrafts } from "../store/editorDrafts";
-import { showToast } from "../utils/toast";
+import { toastStorageFull } from "../utils/toast";
 
 /** The values that differ from those that the form opened with. */
 export function changedValues(values: FieldValues, defaults: FieldValues = {}): FieldValues {
@@ -36,8 +35,8 @@ export function useKeptDraft<Values extends FieldValues, Checked = Values>(
       const text = JSON.stringify(changed);
       if (text === written) return;
       written = text;
-      (text === "{}" ? drafts.remove(id) : drafts.write(id, { ...changed, editedPost })).catch(() =>
-        showToast(strings.common.storageFull, { tone: "problem" }),
+      (text === "{}" ? drafts.remove(id) : drafts.write(id, { ...changed, editedPost })).catch(
+        toastStorageFull,
       );
     }
 

@@ -1,11 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { likedIdsQuery } from "../api/likes";
-import { strings } from "../i18n/en";
 import { withAccount } from "../navigations/signInFlow";
 import { useConnection } from "../store/connection";
 import { queueErrand, useOutbox } from "../store/outbox";
 import { GUEST, useOwner } from "../store/session";
-import { showToast } from "../utils/toast";
+import { toastStorageFull } from "../utils/toast";
 
 /** Each part is selected for this post alone, so a like redraws nothing else. */
 export function useLike(postId: string): {
@@ -33,9 +32,7 @@ export function useLike(postId: string): {
   const isLiked = meant ?? confirmed ?? false;
   const toggle = (): void =>
     withAccount(() => {
-      queueErrand({ kind: "like", postId, liked: !isLiked }).catch(() =>
-        showToast(strings.common.storageFull, { tone: "problem" }),
-      );
+      queueErrand({ kind: "like", postId, liked: !isLiked }).catch(toastStorageFull);
     });
   return { isLiked, isWaiting, toggle };
 }

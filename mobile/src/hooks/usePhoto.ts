@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { pictureWidthFor } from "@tribal-news/contract";
 import { isOfflineFailure } from "../api/failure";
 import { FLEETING } from "../api/serverCache";
-import { useConnection } from "../store/connection";
+import { isOfflineNow } from "../store/connection";
 import { findPhoto, keepPhoto } from "../store/keptFiles";
 
 /** A photo's address on this device. A smaller copy that was seen before stands in until it arrives. */
@@ -13,8 +13,7 @@ export function usePhoto(key: string, pixels: number): { uri?: string; hasFailed
     queryKey: [FLEETING, "photo", key, width],
     queryFn: () => keepPhoto(key, width),
     // On a slow link a photo can time out just by waiting behind the others.
-    retry: (count, error) =>
-      count < 2 && isOfflineFailure(error) && !useConnection.getState().isOffline,
+    retry: (count, error) => count < 2 && isOfflineFailure(error) && !isOfflineNow(),
   });
   const uri = wanted.data ?? seen.data ?? undefined;
   return { uri, hasFailed: !uri && wanted.isError };

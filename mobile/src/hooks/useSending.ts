@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState } from "react";
 import { type Path, type PathValue, type UseFormReturn, useWatch } from "react-hook-form";
 import { receiptQuery } from "../api/alerts";
-import { CallFailure, isOfflineFailure } from "../api/failure";
+import { fieldsOf, hasCode, isOfflineFailure } from "../api/failure";
 import { strings } from "../i18n/en";
 import { showToast } from "../utils/toast";
 import { useKeptDraft } from "./useKeptDraft";
@@ -36,8 +36,7 @@ interface SendingOptions<Checked, Reply> {
   onSent: (reply: Reply) => void;
 }
 
-export const wasSentBefore = (failure: unknown): boolean =>
-  failure instanceof CallFailure && failure.code === "key_reused";
+export const wasSentBefore = (failure: unknown): boolean => hasCode(failure, "key_reused");
 
 /** A message that cannot be taken back: kept on the phone, confirmed, sent once, and never queued. */
 export function useSending<Values extends Sendable, Checked, Reply>(
@@ -84,7 +83,7 @@ export function useSending<Values extends Sendable, Checked, Reply>(
       onSent(reply);
     } catch (error) {
       setFailure(error);
-      if (error instanceof CallFailure && Object.keys(error.fields).length > 0) {
+      if (Object.keys(fieldsOf(error)).length > 0) {
         setReviewed(null);
         throw error;
       }

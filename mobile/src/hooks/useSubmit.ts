@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 import { type FieldValues, get, type Path, type UseFormReturn } from "react-hook-form";
-import { CallFailure } from "../api/failure";
+import { fieldsOf } from "../api/failure";
 import { strings } from "../i18n/en";
 import { showFirstError } from "../store/firstError";
 import { uploadsUnderWay } from "../store/uploads";
@@ -20,7 +20,7 @@ export function useSubmit<Values extends FieldValues, Checked = Values>(
   const isSending = useRef(false);
 
   function showFailure(error: unknown): void {
-    const fields = Object.entries(error instanceof CallFailure ? error.fields : {});
+    const fields = Object.entries(fieldsOf(error));
     const shown = fields.filter(([name]) => get(form.getValues(), name) !== undefined);
     for (const [name, message] of shown) form.setError(name as Path<Values>, { message });
     if (shown.length === 0 || shown.length < fields.length) toastFailure(error);

@@ -8,6 +8,7 @@ import { notifier } from "../device/notifier";
 import { readVault } from "../device/vault";
 import { shelf } from "../store/savedWork";
 import { currentOwner, currentUser, useSession } from "../store/session";
+import { stopAll } from "../utils/stopAll";
 import { chooseNotifications, keyOf } from "./choose";
 import type { PushGateway, PushListener } from "./PushGateway";
 
@@ -106,6 +107,6 @@ export function feedLocalGateway(): () => void {
   isAppRunning = true;
   return () => {
     isAppRunning = false;
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 }

@@ -6,8 +6,10 @@ export const useConnection = create(() => ({ isOffline: false }));
 
 export const useIsOffline = (): boolean => useConnection((state) => state.isOffline);
 
+export const isOfflineNow = (): boolean => useConnection.getState().isOffline;
+
 export function setOffline(isOffline: boolean): void {
-  if (isOffline !== useConnection.getState().isOffline) useConnection.setState({ isOffline });
+  if (isOffline !== isOfflineNow()) useConnection.setState({ isOffline });
   onlineManager.setOnline(!isOffline);
 }
 

@@ -6,8 +6,9 @@ import { deliverTicketMessage, refreshTickets } from "../api/tickets";
 import { RECONNECT_INTERVAL } from "../constants/limits";
 import { alone } from "../device/otherTabs";
 import { strings } from "../i18n/en";
+import { stopAll } from "../utils/stopAll";
 import { showToast } from "../utils/toast";
-import { onReconnect, useConnection } from "./connection";
+import { isOfflineNow, onReconnect } from "./connection";
 import {
   keepErrand,
   loadOutbox,
@@ -35,7 +36,7 @@ const subjectOf = (errand: QueuedErrand): string =>
 /** The oldest errand that is not resting and has nothing before it that it must follow. */
 function nextErrand(resting: Map<string, unknown>): QueuedErrand | undefined {
   const { owner, errands } = useOutbox.getState();
-  if (owner !== currentOwner() || useConnection.getState().isOffline) return undefined;
+  if (owner !== currentOwner() || isOfflineNow()) return undefined;
   const heldUp = new Set<string>();
   for (const errand of errands.filter(({ refusal }) => !refusal)) {
     if (heldUp.has(subjectOf(errand))) continue;
@@ -123,6 +124,6 @@ export function startCourier(): () => void {
   return () => {
     isStopped = true;
     wakeAll();
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 }

@@ -10,7 +10,8 @@ import {
   putDraft,
 } from "../api/forms";
 import { refreshQueries } from "../api/serverCache";
-import { onReconnect, useConnection } from "./connection";
+import { stopAll } from "../utils/stopAll";
+import { isOfflineNow, onReconnect } from "./connection";
 import { forgetDraft, isRivalled, keepDraft, setRefusal, unsentDraft, useDrafts } from "./drafts";
 import { currentOwner } from "./session";
 
@@ -56,7 +57,7 @@ async function deliver(formId: string): Promise<void> {
 export const sendDraft = (formId: string): Promise<void> => inTurn(() => deliver(formId));
 
 function sendAll(): void {
-  if (useConnection.getState().isOffline) return;
+  if (isOfflineNow()) return;
   // A draft that fails stays on the phone, and its refusal shows on its form.
   for (const formId of Object.keys(useDrafts.getState().unsent)) {
     sendDraft(formId).catch(
@@ -120,6 +121,6 @@ export function startDraftSync(): () => void {
   return () => {
     sendDraftsSoon.cancel();
     sendDraftsLater.cancel();
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 }

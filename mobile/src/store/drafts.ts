@@ -1,8 +1,7 @@
 import type { Answers, Form, MyForm } from "@tribal-news/contract";
 import { create } from "zustand";
 import type { CallFailure } from "../api/failure";
-import { strings } from "../i18n/en";
-import { showToast } from "../utils/toast";
+import { toastStorageFull } from "../utils/toast";
 import { shelf } from "./savedWork";
 import { currentOwner } from "./session";
 
@@ -54,7 +53,7 @@ export async function keepDraft(draft: UnsentDraft): Promise<void> {
   useDrafts.setState(({ unsent }) => ({ unsent: { ...unsent, [draft.form.id]: draft } }));
   await shelf<UnsentDraft>(currentOwner(), KIND)
     .write(draft.form.id, draft)
-    .catch(() => showToast(strings.common.storageFull, { tone: "problem" }));
+    .catch(toastStorageFull);
 }
 
 export function setRefusal(formId: string, refusal?: CallFailure): void {

@@ -6,7 +6,8 @@ import { hasStatus } from "../api/failure";
 import { http } from "../api/http";
 import { POST_KEY } from "../api/posts";
 import { serverCache } from "../api/serverCache";
-import { useConnection } from "./connection";
+import { stopAll } from "../utils/stopAll";
+import { isOfflineNow } from "./connection";
 import { useSession } from "./session";
 import { doubtEveryList, makeRoomFor, stockUp } from "./stock";
 import { changeCachedPosts, checkCachedPosts, dropPosts } from "./withdrawals";
@@ -45,7 +46,7 @@ async function sync(isStopped: () => boolean): Promise<void> {
 export function watchPosts(): () => void {
   let isStopped = false;
   const syncInTurn = sharingTurns(takingTurns(), async () => {
-    if (isStopped || useConnection.getState().isOffline) return;
+    if (isStopped || isOfflineNow()) return;
     // The next check tries again.
     await sync(() => isStopped).catch(() => {});
   });
@@ -70,6 +71,6 @@ export function watchPosts(): () => void {
   return () => {
     isStopped = true;
     syncSoon.cancel();
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 }

@@ -3,6 +3,7 @@ import Toast from "react-native-toast-message";
 import { create } from "zustand";
 import { messageOf } from "../api/failure";
 import { announce } from "../device/announce";
+import { strings } from "../i18n/en";
 
 export interface ToastOptions {
   tone?: "plain" | "problem";
@@ -30,3 +31,6 @@ export function carryToastOver(): void {
 
 export const toastFailure = (error: unknown): void =>
   showToast(messageOf(error), { tone: "problem" });
+
+export const toastStorageFull = (): void =>
+  showToast(strings.common.storageFull, { tone: "problem" });

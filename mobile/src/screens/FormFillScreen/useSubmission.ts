@@ -2,10 +2,10 @@ import { type Answers, type MyForm, sameAnswers, type Submission } from "@tribal
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import { CallFailure, hasStatus, offlineFailure } from "../../api/failure";
+import { fieldsOf, hasStatus, offlineFailure } from "../../api/failure";
 import { FORMS_KEY, postSubmission } from "../../api/forms";
 import { refreshQueries } from "../../api/serverCache";
-import { useConnection } from "../../store/connection";
+import { isOfflineNow } from "../../store/connection";
 import { unsentDraft } from "../../store/drafts";
 import { editDraft, sendDraft } from "../../store/draftSync";
 import { showFirstError } from "../../store/firstError";
@@ -42,7 +42,7 @@ export function useSubmission(
       // The form may have been changed or closed since it was opened.
       void refreshQueries(FORMS_KEY);
     }
-    const messages = new Map(Object.entries(error instanceof CallFailure ? error.fields : {}));
+    const messages = new Map(Object.entries(fieldsOf(error)));
     form.fields.forEach(({ key }, position) => {
       const message = messages.get(key);
       if (message) editor.setError(nameAt(position), { message });
@@ -73,7 +73,7 @@ export function useSubmission(
   return {
     stage,
     async submit() {
-      if (useConnection.getState().isOffline) return toastFailure(offlineFailure());
+      if (isOfflineNow()) return toastFailure(offlineFailure());
       await editor
         .handleSubmit(begin, () => void showFirstError())()
         .catch(showFailure);

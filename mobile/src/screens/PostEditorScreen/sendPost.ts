@@ -1,10 +1,10 @@
 import type { Post, PostChanges, PostInput, Zone } from "@tribal-news/contract";
 import { randomUUID } from "expo-crypto";
-import { CallFailure, isOfflineFailure } from "../../api/failure";
+import { CallFailure, hasCode, isOfflineFailure } from "../../api/failure";
 import { type Attempts, changePost, createPost } from "../../api/managedPosts";
 import { changedValues } from "../../hooks/useKeptDraft";
 import { strings } from "../../i18n/en";
-import { useConnection } from "../../store/connection";
+import { isOfflineNow } from "../../store/connection";
 import { type PostForm, readValues, valuesOf } from "./postValues";
 
 /**
@@ -31,7 +31,7 @@ async function changeOrWarn(form: PostForm, stored: Post, attempts: Attempts): P
   try {
     return await changePost(stored.id, attempts, { title: stored.title, body });
   } catch (error) {
-    if (error instanceof CallFailure && error.code === "edited_elsewhere") {
+    if (hasCode(error, "edited_elsewhere")) {
       form.setValue("attempts", { ...attempts, versions: [version, version] });
     }
     throw error;
@@ -48,7 +48,7 @@ export async function sendPost(
   stored?: Post,
   basis?: Post,
 ): Promise<Post> {
-  if (useConnection.getState().isOffline) throw notSent();
+  if (isOfflineNow()) throw notSent();
   const { attempts: earlier, isUnconfirmed, notifyAgain } = form.getValues();
   const version = stored
     ? {

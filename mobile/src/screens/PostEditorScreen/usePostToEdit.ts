@@ -3,7 +3,7 @@ import type { Post } from "@tribal-news/contract";
 import { useState } from "react";
 import { listedPost, managedPostQuery } from "../../api/managedPosts";
 import { ADMIN } from "../../api/serverCache";
-import { useConnection } from "../../store/connection";
+import { isOfflineNow } from "../../store/connection";
 import { type EditorDraft, editorDrafts, postDraftId } from "../../store/editorDrafts";
 
 interface PostToEdit {
@@ -35,7 +35,7 @@ export function usePostToEdit(id?: string): PostToEdit {
     gcTime: 0,
     staleTime: "static",
   });
-  const [openedOffline] = useState(() => useConnection.getState().isOffline);
+  const [openedOffline] = useState(isOfflineNow);
   const makesDo = openedOffline || query.errorUpdateCount > 0;
   const post = query.data ?? (makesDo ? onPhone?.copy : undefined);
   return post && onPhone ? { post, basis: basisOf(post, onPhone.draft), query } : { query };

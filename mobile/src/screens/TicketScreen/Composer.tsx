@@ -9,7 +9,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
 import { queueErrand } from "../../store/outbox";
-import { showToast } from "../../utils/toast";
+import { toastStorageFull } from "../../utils/toast";
 import { styles } from "./Composer.styles";
 
 const words = strings.support.tickets;
@@ -19,9 +19,7 @@ export function Composer({ ticketId }: { ticketId: string }): ReactElement {
   const guard = useLeaveGuard(form.formState.isDirty);
   const send = useSubmit(form, async ({ text }) => {
     // The message is in the outbox even if the phone cannot store it, so the box always empties.
-    await queueErrand({ kind: "ticketMessage", ticketId, text }).catch(() =>
-      showToast(strings.common.storageFull, { tone: "problem" }),
-    );
+    await queueErrand({ kind: "ticketMessage", ticketId, text }).catch(toastStorageFull);
     form.reset();
   });
   return (
