@@ -4,7 +4,7 @@ import { alertsQuery, FEED_KEY, type FeedData } from "./feed";
 import { favouritesQuery } from "./likes";
 import { itemsOf } from "./paged";
 import { refreshPosts } from "./posts";
-import { onAnswer, refreshQueries, serverCache } from "./serverCache";
+import { findQuery, onAnswer, refreshQueries, serverCache } from "./serverCache";
 
 const { queryKey } = alertsQuery;
 
@@ -24,7 +24,7 @@ function isSettled(): boolean {
 export async function followAlerts(ids: string[]): Promise<void> {
   const isAlertOnly = isSettled();
   const fetching = refreshQueries(queryKey);
-  if (isAlertOnly) alertOnlyFetch = serverCache.getQueryCache().find({ queryKey })?.promise;
+  if (isAlertOnly) alertOnlyFetch = findQuery(queryKey)?.promise;
   await fetching;
   if (!isSettled()) return;
   // One that is not in the strip is an ordinary post by now, or has been taken down.

@@ -3,6 +3,7 @@ import { type Post, sharingTurns, takingTurns } from "@tribal-news/contract";
 import { serverCache } from "../api/serverCache";
 import { CACHE_BYTES } from "../constants/limits";
 import { type Entry, isKept, planCache, POST_ROW, withPosts } from "./cachePlan";
+import { keysUnder } from "./storageKeys";
 
 // Keys are `cache:<version>:<owner>:<row>`. Raise the version when a cached reply changes shape:
 // rows of a version that is not read here are dropped.
@@ -12,8 +13,8 @@ const prefixFor = (owner: string, version: number = 2): string => `${ROOT}${vers
 const FIRST_VERSION = 1;
 
 const ownerOf = (key: string): string => key.split(":")[2] ?? "";
-const cacheKeys = async (): Promise<string[]> =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ROOT));
+const keysOf = async (owner: string): Promise<string[]> =>
+  (await keysUnder(ROOT)).filter((key) => ownerOf(key) === owner);
 
 let openOwner: string | null = null;
 /** Shrinks, until the next start, each time that the phone turns out to be full. */
@@ -37,7 +38,7 @@ async function write(owner: string): Promise<void> {
   evictableBytes = plan.evictableBytes;
   const wanted = new Map([...plan.texts].map(([name, text]) => [prefixFor(owner) + name, text]));
   // Listed each time, since another tab may have added or removed rows.
-  const present = new Set((await cacheKeys()).filter((key) => ownerOf(key) === owner));
+  const present = new Set(await keysOf(owner));
   await removeAll([...present].filter((key) => !wanted.has(key)));
   const changed = [...wanted].filter(
     ([key, text]) => !present.has(key) || stored.get(key) !== text,
@@ -89,7 +90,7 @@ function restore({ queryKey, updatedAt }: Entry, data: unknown): void {
 export async function openCache(owner: string): Promise<void> {
   await closeCache();
   room = CACHE_BYTES;
-  const keys = (await cacheKeys()).filter((key) => ownerOf(key) === owner);
+  const keys = await keysOf(owner);
   // What cannot be read is replaced by the next write.
   stored = new Map(await AsyncStorage.multiGet(keys).catch(() => []));
   const isPost = (name: string): boolean => name.startsWith(POST_ROW);
@@ -104,7 +105,7 @@ export async function openCache(owner: string): Promise<void> {
 }
 
 export async function removeCachesBut(owners: string[]): Promise<void> {
-  await removeAll((await cacheKeys()).filter((key) => !owners.includes(ownerOf(key))));
+  await removeAll((await keysUnder(ROOT)).filter((key) => !owners.includes(ownerOf(key))));
 }
 
 /** Gives up half of what can be fetched again, for unsent work. Resolves to false if there is none. */

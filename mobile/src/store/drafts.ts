@@ -30,6 +30,9 @@ const KIND = "drafts";
 export const unsentDraft = (formId: string): UnsentDraft | undefined =>
   useDrafts.getState().unsent[formId];
 
+export const useHasUnsentDraft = (formId: string): boolean =>
+  useDrafts(({ unsent }) => formId in unsent);
+
 /** Those that another tab has written count too. */
 export async function countUnsentDrafts(): Promise<number> {
   const onPhone = await shelf<UnsentDraft>(currentOwner(), KIND).readAll();

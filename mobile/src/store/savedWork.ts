@@ -3,6 +3,7 @@ import { takingTurns } from "@tribal-news/contract";
 import { onStoredElsewhere } from "../device/otherTabs";
 import { evictCache } from "./cacheOnPhone";
 import { currentOwner } from "./session";
+import { keysUnder } from "./storageKeys";
 
 export interface Shelf<Value> {
   read(id: string): Promise<Value | null>;
@@ -16,10 +17,6 @@ const prefixFor = (owner: string, kind: string): string => `${rootFor(owner)}${k
 
 /** One at a time, or a write that waited for room could land on top of a later one. */
 const inTurn = takingTurns();
-
-async function keysUnder(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
 
 function put(key: string, text: string): Promise<void> {
   return AsyncStorage.setItem(key, text).catch(async (error: unknown) => {

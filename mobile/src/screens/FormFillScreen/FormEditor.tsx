@@ -7,7 +7,7 @@ import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { strings } from "../../i18n/en";
-import { useDrafts } from "../../store/drafts";
+import { useDrafts, useHasUnsentDraft } from "../../store/drafts";
 import { editDraft } from "../../store/draftSync";
 import { shared } from "../../styles/shared";
 import { type AnswerValues, nameAt, toAnswers } from "./answerValues";
@@ -48,7 +48,7 @@ interface FormEditorProps {
 export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement {
   const editor = useAnswerForm(form);
   const { control, getValues, getFieldState, trigger } = editor;
-  const hasUnsent = useDrafts(({ unsent }) => form.id in unsent);
+  const hasUnsent = useHasUnsentDraft(form.id);
   const refusal = useDrafts(({ refusals }) => refusals[form.id]);
   const shown = useRef(form);
   useEffect(() => {

@@ -8,7 +8,7 @@ import { NotLoaded } from "../../components/NotLoaded";
 import { Screen } from "../../components/Screen";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
-import { isRivalled, unsentDraft, useDrafts } from "../../store/drafts";
+import { isRivalled, unsentDraft, useDrafts, useHasUnsentDraft } from "../../store/drafts";
 import { FormEditor } from "./FormEditor";
 import { ReadOnlyForm } from "./ReadOnlyForm";
 import { Receipt } from "./Receipt";
@@ -27,7 +27,7 @@ export function FormFillScreen({ route }: ScreenProps<"FormFill">): ReactElement
     queryFn: () => fetchForm(id),
     enabled: !listed && list.isFetched,
   });
-  const hasUnsent = useDrafts(({ unsent }) => id in unsent);
+  const hasUnsent = useHasUnsentDraft(id);
   const hasRival = useDrafts(({ refusals }) => isRivalled(refusals[id]));
   const isWithdrawn = !listed && hasStatus(unlisted.error, 404);
   const kept = hasUnsent ? unsentDraft(id)?.form : undefined;

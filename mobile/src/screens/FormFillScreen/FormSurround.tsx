@@ -7,14 +7,14 @@ import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { SubmissionStamp } from "../../components/SubmissionStamp";
 import { VersionHistory } from "../../components/VersionHistory";
 import { strings } from "../../i18n/en";
-import { useDrafts } from "../../store/drafts";
+import { useHasUnsentDraft } from "../../store/drafts";
 import { discardDraft } from "../../store/draftSync";
 import { toastFailure } from "../../utils/toast";
 
 const words = strings.forms.fill;
 
 function DiscardDraft({ form }: { form: MyForm }): ReactElement | null {
-  const hasUnsent = useDrafts(({ unsent }) => form.id in unsent);
+  const hasUnsent = useHasUnsentDraft(form.id);
   const [isAsking, setAsking] = useState(false);
   const discard = useMutation({
     mutationFn: discardDraft,

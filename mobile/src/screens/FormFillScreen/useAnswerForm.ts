@@ -3,7 +3,7 @@ import { type Answers, type MyForm, sameAnswers } from "@tribal-news/contract";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { cachedForm } from "../../api/forms";
-import { serverAnswers, unsentDraft, useDrafts } from "../../store/drafts";
+import { serverAnswers, unsentDraft, useHasUnsentDraft } from "../../store/drafts";
 import { type AnswerValues, namesToCheck, toAnswers, toValues, valuesSchema } from "./answerValues";
 
 const savedAnswers = (form: MyForm): Answers | undefined =>
@@ -22,7 +22,7 @@ export function useAnswerForm(form: MyForm): UseFormReturn<AnswerValues> {
     if (opened.answers) void trigger(namesToCheck(opened.fields, opened.answers));
   }, [opened, trigger]);
 
-  const hasUnsent = useDrafts(({ unsent }) => form.id in unsent);
+  const hasUnsent = useHasUnsentDraft(form.id);
   useEffect(() => {
     if (unsentDraft(form.id)) return;
     const answers = serverAnswers(cachedForm(form.id) ?? form);
