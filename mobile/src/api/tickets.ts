@@ -43,8 +43,7 @@ export function deliverTicketMessage(message: {
   id: string;
   ticketId: string;
   text: string;
-  attachmentKey?: string;
 }): Promise<void> {
-  const { id, ticketId, text, attachmentKey } = message;
-  return writeThread(`/tickets/${ticketId}/messages`, { text, attachmentKey }, id);
+  const { id, ticketId, text } = message;
+  return writeThread(`/tickets/${ticketId}/messages`, { text }, id);
 }

@@ -33,7 +33,7 @@ async function refresh(owner: string): Promise<void> {
 
 export type AuthHeaders = { Authorization?: string };
 
-export function authHeaders(): AuthHeaders {
+function authHeaders(): AuthHeaders {
   const { session } = useSession.getState();
   return session ? { Authorization: `Bearer ${session.accessToken}` } : {};
 }

@@ -32,7 +32,6 @@ async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
 /** One call, with no sign-in. Its outcome decides whether the app is offline. */
 export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   const reply = await send({ baseURL: serverAddress(), ...request }).catch(() => null);
-  if (request.signal?.aborted) throw offlineFailure();
   const isSuccess = reply !== null && reply.status < 300 && typeof reply.data === "object";
   const problem = isSuccess ? undefined : problemSchema.safeParse(reply?.data).data;
   // Anything but the API's own JSON came from a Wi-Fi sign-in page or a proxy.

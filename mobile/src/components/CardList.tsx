@@ -11,7 +11,7 @@ import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { NotLoaded, type PendingQuery } from "./NotLoaded";
 
 /** The result of `useQuery` or `useInfiniteQuery`. */
-export interface ListQuery extends PendingQuery {
+interface ListQuery extends PendingQuery {
   data: unknown;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;

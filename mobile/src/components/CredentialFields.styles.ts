@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 import { space } from "../styles/tokens";
 
 export const styles = StyleSheet.create({
-  reveal: { alignSelf: "flex-start", paddingHorizontal: 0, marginBottom: -space.sm },
+  reveal: { alignSelf: "flex-start", marginBottom: -space.sm },
 });

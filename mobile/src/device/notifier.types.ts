@@ -9,7 +9,7 @@ export interface PhoneNotification {
   message: PushMessage;
 }
 
-export type AlertReach = "allowed" | "blocked" | "unsupported";
+type AlertReach = "allowed" | "blocked" | "unsupported";
 
 /** The phone's notification tray. */
 export interface Notifier {

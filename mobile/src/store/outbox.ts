@@ -5,7 +5,7 @@ import { currentOwner } from "./session";
 
 export type Errand =
   | { kind: "like"; postId: string; liked: boolean }
-  | { kind: "ticketMessage"; ticketId: string; text: string; attachmentKey?: string };
+  | { kind: "ticketMessage"; ticketId: string; text: string };
 
 export type QueuedErrand = Errand & {
   /** Also its idempotency key. */

@@ -8,7 +8,7 @@ import { forbidden, notSignedIn } from "./refusal";
  * Who may call a route, set as `config: { access }`. Without it a route needs an account, and one
  * under `/admin/` an administrator. `open` ignores any token; `reader` serves guests and accounts.
  */
-export type Access = "open" | "reader" | "account" | "support" | "admin";
+type Access = "open" | "reader" | "account" | "support" | "admin";
 
 declare module "fastify" {
   interface FastifyContextConfig {

@@ -8,7 +8,7 @@ import type { Tables, Tx } from "../db/schema";
 import { queueAlertMail } from "../mail/mailings";
 import { alertWordingOf } from "./wording";
 
-export interface Target {
+interface Target {
   type: TargetType;
   id: string;
 }
