@@ -1,6 +1,5 @@
 import type { ComponentType, FunctionComponent } from "react";
-import { NotLoaded } from "../components/NotLoaded";
-import { Screen } from "../components/Screen";
+import { NotLoadedScreen } from "../components/NotLoadedScreen";
 import { lateCode } from "../hooks/lateCode";
 import { strings } from "../i18n/en";
 
@@ -11,10 +10,6 @@ export function late(name: keyof typeof import("./lateScreens")): FunctionCompon
     const { code, query } = useLateScreens();
     const Loaded = code?.[name] as ComponentType | undefined;
     if (Loaded) return <Loaded {...props} />;
-    return (
-      <Screen title={strings.common.appName}>
-        <NotLoaded query={query} />
-      </Screen>
-    );
+    return <NotLoadedScreen title={strings.common.appName} query={query} />;
   };
 }

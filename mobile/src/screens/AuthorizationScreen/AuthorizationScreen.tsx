@@ -6,8 +6,8 @@ import { hasStatus } from "../../api/failure";
 import { requestQuery } from "../../api/requests";
 import { AppText } from "../../components/AppText";
 import { AttachmentView } from "../../components/AttachmentView";
-import { NotLoaded } from "../../components/NotLoaded";
 import { Notice } from "../../components/Notice";
+import { NotLoadedScreen } from "../../components/NotLoadedScreen";
 import { PillRow } from "../../components/PillRow";
 import { Screen } from "../../components/Screen";
 import { useClock } from "../../context/ClockProvider";
@@ -43,13 +43,8 @@ export function AuthorizationScreen({ route }: ScreenProps<"Authorization">): Re
   const readerId = useOwner();
   const query = useQuery(requestQuery(route.params.id));
   const request = query.data;
-  if (!request || hasStatus(query.error, 403, 404)) {
-    return (
-      <Screen title={words.one}>
-        <NotLoaded query={query} />
-      </Screen>
-    );
-  }
+  if (!request || hasStatus(query.error, 403, 404))
+    return <NotLoadedScreen title={words.one} query={query} />;
   const canAnswer = request.status === "pending" && request.recipientUserId === readerId;
   return (
     <Screen

@@ -4,8 +4,7 @@ import { type ReactElement, useState } from "react";
 import { hasStatus } from "../../api/failure";
 import { fetchForm, formsQuery } from "../../api/forms";
 import { FLEETING } from "../../api/serverCache";
-import { NotLoaded } from "../../components/NotLoaded";
-import { Screen } from "../../components/Screen";
+import { NotLoadedScreen } from "../../components/NotLoadedScreen";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { isRivalled, unsentDraft, useDrafts, useHasUnsentDraft } from "../../store/drafts";
@@ -38,13 +37,7 @@ export function FormFillScreen({ route }: ScreenProps<"FormFill">): ReactElement
 
   if (receipt?.formId === id)
     return <Receipt submission={receipt} onEdit={() => setReceipt(null)} />;
-  if (!form) {
-    return (
-      <Screen title={words.oneForm}>
-        <NotLoaded query={unlisted} />
-      </Screen>
-    );
-  }
+  if (!form) return <NotLoadedScreen title={words.oneForm} query={unlisted} />;
   if (isWithdrawn) return <ReadOnlyForm form={form} notice={words.fill.withdrawn} />;
   if (!form.open) return <ReadOnlyForm form={form} notice={words.fill.closed} />;
   if (hasRival) return <RivalChoice form={form} />;

@@ -9,7 +9,7 @@ import { Button } from "../../components/Button";
 import { FileField } from "../../components/FileField";
 import { NationFields } from "../../components/NationFields";
 import { Notice } from "../../components/Notice";
-import { NotLoaded } from "../../components/NotLoaded";
+import { NotLoadedScreen } from "../../components/NotLoadedScreen";
 import { Screen } from "../../components/Screen";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSubmit } from "../../hooks/useSubmit";
@@ -58,9 +58,5 @@ function NationForm({ community }: { community: Community }): ReactElement {
 export function NationSettingsScreen(): ReactElement {
   const query = useQuery({ ...communityQuery, staleTime: 0 });
   if (query.data) return <NationForm community={query.data} />;
-  return (
-    <Screen title={words.title}>
-      <NotLoaded query={query} />
-    </Screen>
-  );
+  return <NotLoadedScreen title={words.title} query={query} />;
 }

@@ -8,7 +8,7 @@ import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { EmptyState } from "../../components/EmptyState";
 import { LikeButton } from "../../components/LikeButton";
-import { NotLoaded } from "../../components/NotLoaded";
+import { NotLoadedScreen } from "../../components/NotLoadedScreen";
 import { PostView } from "../../components/PostView";
 import { RoundButton } from "../../components/RoundButton";
 import { Screen } from "../../components/Screen";
@@ -47,13 +47,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<"PostDetail"
       </Screen>
     );
   }
-  if (!post) {
-    return (
-      <Screen title={feed.post}>
-        <NotLoaded query={query} />
-      </Screen>
-    );
-  }
+  if (!post) return <NotLoadedScreen title={feed.post} query={query} />;
   if (post.alert)
     return <AlertDetail post={post} checkedAt={Math.max(checkedAt, query.dataUpdatedAt)} />;
 

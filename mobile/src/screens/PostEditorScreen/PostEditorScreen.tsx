@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { communityQuery } from "../../api/community";
 import { EmptyState } from "../../components/EmptyState";
-import { NotLoaded } from "../../components/NotLoaded";
+import { NotLoadedScreen } from "../../components/NotLoadedScreen";
 import { Screen } from "../../components/Screen";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
@@ -16,13 +16,13 @@ export function PostEditorScreen({ route, navigation }: ScreenProps<"PostEditor"
   const id = route.params?.id;
   const community = useQuery({ ...communityQuery, staleTime: 0 });
   const { post, basis, query } = usePostToEdit(id);
-  if (!community.data || (id && !post)) {
+  if (!community.data || (id && !post))
     return (
-      <Screen title={id ? words.editPost : words.newPost}>
-        <NotLoaded query={community.data ? query : community} />
-      </Screen>
+      <NotLoadedScreen
+        title={id ? words.editPost : words.newPost}
+        query={community.data ? query : community}
+      />
     );
-  }
   if (id && post?.alert) {
     const onPress = (): void => navigation.replace("AlertControl", { id });
     return (

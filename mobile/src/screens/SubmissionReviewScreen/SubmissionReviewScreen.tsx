@@ -5,7 +5,7 @@ import { markReviewed, submissionQuery } from "../../api/managedForms";
 import { AnswerSheet } from "../../components/AnswerSheet";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
-import { NotLoaded } from "../../components/NotLoaded";
+import { NotLoadedScreen } from "../../components/NotLoadedScreen";
 import { Screen } from "../../components/Screen";
 import { SubmissionStamp } from "../../components/SubmissionStamp";
 import { VersionHistory } from "../../components/VersionHistory";
@@ -20,13 +20,7 @@ export function SubmissionReviewScreen({ route }: ScreenProps<"SubmissionReview"
   const query = useQuery(submissionQuery(route.params.id));
   const review = useMutation({ mutationFn: markReviewed, onError: toastFailure });
   const submission = query.data;
-  if (!submission) {
-    return (
-      <Screen title={words.submission}>
-        <NotLoaded query={query} />
-      </Screen>
-    );
-  }
+  if (!submission) return <NotLoadedScreen title={words.submission} query={query} />;
 
   const footer = submission.status !== "reviewed" && (
     <Button
