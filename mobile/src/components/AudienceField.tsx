@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { groupsQuery } from "../api/groups";
 import { strings } from "../i18n/en";
+import { groupChoice } from "../utils/choices";
 import { ManyOfField, OneOfField } from "./ChoiceFields";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { NotLoaded } from "./NotLoaded";
@@ -46,7 +47,7 @@ export function AudienceField(props: AudienceFieldProps): ReactElement {
       {isRestricted && groups.data && (
         <ManyOfField
           label={strings.common.groups}
-          choices={groups.data.map(({ id, name }) => ({ label: name, value: id }))}
+          choices={groups.data.map(groupChoice)}
           value={value ?? []}
           onChange={chooseGroups}
           disabled={disabled}

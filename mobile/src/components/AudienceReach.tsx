@@ -1,17 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { groupsQuery } from "../api/groups";
 import { reachQuery } from "../api/reach";
+import { useAudienceNames } from "../hooks/useAudienceNames";
 import { strings } from "../i18n/en";
 import { Notice } from "./Notice";
 
 const words = strings.sending.reach;
 
 function GroupReach({ groupIds }: { groupIds: string[] }): ReactElement {
-  const groups = useQuery(groupsQuery).data;
   const reach = useQuery(reachQuery(groupIds)).data;
-  const names = groups?.filter(({ id }) => groupIds.includes(id)).map(({ name }) => name);
-  const who = words.groups(names?.join(", ") || strings.common.chosenGroups.toLowerCase());
+  const names = useAudienceNames(groupIds);
+  const who = words.groups(names.join(", ") || strings.common.chosenGroups.toLowerCase());
   const leftOut = reach ? words.leftOut(reach.accounts, reach.accountsLeftOut) : words.uncounted;
   return <Notice tone="caution" icon="lock" text={`${who} ${leftOut}`} />;
 }

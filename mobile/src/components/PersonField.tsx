@@ -1,10 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import type { Role, User } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { directoryQuery } from "../api/memberships";
 import { itemsOf } from "../api/paged";
-import { useSettledValue } from "../hooks/useSettledValue";
+import { usePeopleSearch } from "../hooks/usePeopleSearch";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { AppText } from "./AppText";
@@ -14,7 +12,7 @@ import { Button } from "./Button";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { LinkCard } from "./LinkCard";
 import { NotLoaded } from "./NotLoaded";
-import { TextField } from "./TextField";
+import { ShowMoreButton } from "./ShowMoreButton";
 
 const words = strings.office.people;
 
@@ -26,22 +24,11 @@ interface PersonSheetProps {
 }
 
 function PersonSheet({ role, onChoose, ...sheet }: PersonSheetProps): ReactElement {
-  const [typed, setTyped] = useState("");
-  const query = useInfiniteQuery({
-    ...directoryQuery(useSettledValue(typed), role),
-    placeholderData: keepPreviousData,
-  });
+  const { searchField, query } = usePeopleSearch(role);
   const people = itemsOf(query.data);
   return (
     <BottomSheet {...sheet}>
-      <TextField
-        label={words.search}
-        value={typed}
-        onChange={setTyped}
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      {searchField}
       {!query.data && <NotLoaded query={query} />}
       {query.data && people.length === 0 && <AppText>{words.noneFoundHint}</AppText>}
       {people.map((person) => (
@@ -52,14 +39,7 @@ function PersonSheet({ role, onChoose, ...sheet }: PersonSheetProps): ReactEleme
           onPress={() => onChoose(person)}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          look="text"
-          label={strings.common.showMore}
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { TOPICS } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { useController, useForm, useWatch } from "react-hook-form";
 import { sendNotice } from "../../api/notices";
@@ -17,15 +16,12 @@ import { TextField } from "../../components/TextField";
 import { useSending } from "../../hooks/useSending";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
+import { TOPIC_CHOICES } from "../../utils/choices";
 import { showToast } from "../../utils/toast";
 import { blankNotice, noticeDraftSchema } from "./noticeDraft";
 
 const { notice: words, fields, message, audience, review } = strings.sending;
 
-const TOPIC_CHOICES = TOPICS.filter((topic) => topic !== "emergency").map((topic) => ({
-  value: topic,
-  label: strings.accounts.me.topics[topic],
-}));
 const RECIPIENT_CHOICES = [
   { value: false, label: words.many },
   { value: true, label: words.one },

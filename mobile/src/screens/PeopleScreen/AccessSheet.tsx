@@ -8,6 +8,7 @@ import { ManyOfField, OneOfField } from "../../components/ChoiceFields";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { NotLoaded } from "../../components/NotLoaded";
 import { strings } from "../../i18n/en";
+import { groupChoice } from "../../utils/choices";
 import { toastFailure } from "../../utils/toast";
 
 const { people: words, roles } = strings.office;
@@ -47,7 +48,7 @@ export function AccessSheet({
       {groups.data ? (
         <ManyOfField
           label={strings.common.groups}
-          choices={groups.data.map(({ id, name }) => ({ label: name, value: id }))}
+          choices={groups.data.map(groupChoice)}
           value={groupsAfterRoleChange(groupIds, person.role, role)}
           onChange={(ids) => setChange({ role, groupIds: ids })}
         />

@@ -10,6 +10,7 @@ import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { NotLoaded } from "../../components/NotLoaded";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
+import { groupChoice } from "../../utils/choices";
 
 const words = strings.office.people;
 
@@ -26,7 +27,7 @@ export function AddToGroupSheet({ userIds, onAdded, onClose }: AddToGroupSheetPr
     if (!groupId) return form.setError("groupId", { message: words.chooseGroup });
     onAdded(await addMembers(groupId, userIds));
   });
-  const choices = groups.data?.map(({ id, name }) => ({ label: name, value: id }));
+  const choices = groups.data?.map(groupChoice);
   return (
     <ConfirmSheet
       title={words.addTitle(userIds.length)}

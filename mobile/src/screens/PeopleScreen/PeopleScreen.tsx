@@ -1,15 +1,12 @@
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import type { Group, User } from "@tribal-news/contract";
 import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
-import { directoryQuery } from "../../api/memberships";
 import { itemsOf } from "../../api/paged";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { CardList } from "../../components/CardList";
 import { Screen } from "../../components/Screen";
-import { TextField } from "../../components/TextField";
-import { useSettledValue } from "../../hooks/useSettledValue";
+import { usePeopleSearch } from "../../hooks/usePeopleSearch";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
 import { showToast } from "../../utils/toast";
@@ -21,11 +18,7 @@ import { PersonCard } from "./PersonCard";
 const words = strings.office.people;
 
 export function PeopleScreen(): ReactElement {
-  const [typed, setTyped] = useState("");
-  const query = useInfiniteQuery({
-    ...directoryQuery(useSettledValue(typed)),
-    placeholderData: keepPreviousData,
-  });
+  const { searchField, query } = usePeopleSearch();
   const [editing, setEditing] = useState<User | null>(null);
   // Null unless several people are being chosen. The choice lasts across searches.
   const [chosen, setChosen] = useState<string[] | null>(null);
@@ -66,18 +59,7 @@ export function PeopleScreen(): ReactElement {
       <CardList
         query={query}
         items={itemsOf(query.data)}
-        header={
-          <View style={[shared.column, styles.search]}>
-            <TextField
-              label={words.search}
-              value={typed}
-              onChange={setTyped}
-              inputMode="search"
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-          </View>
-        }
+        header={<View style={[shared.column, styles.search]}>{searchField}</View>}
         empty={{ icon: "user", title: words.noneFound, hint: words.noneFoundHint }}
         renderCard={(person) => (
           <PersonCard

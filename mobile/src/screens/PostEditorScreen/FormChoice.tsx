@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { managedFormsQuery } from "../../api/managedForms";
 import { itemsOf } from "../../api/paged";
 import type { BoundField } from "../../components/Bound";
-import { Button } from "../../components/Button";
 import { OneOfField } from "../../components/ChoiceFields";
 import { NotLoaded } from "../../components/NotLoaded";
+import { ShowMoreButton } from "../../components/ShowMoreButton";
 import { strings } from "../../i18n/en";
 
 const words = strings.editor;
@@ -26,14 +26,7 @@ export function FormChoice(field: BoundField<string | null>): ReactElement {
         hint={choices.length === 0 ? words.noForms : undefined}
         choices={choices}
       />
-      {query.hasNextPage && (
-        <Button
-          look="text"
-          label={strings.common.showMore}
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </>
   );
 }

@@ -6,10 +6,10 @@ import { fileQuery } from "../../api/media";
 import { BottomSheet } from "../../components/BottomSheet";
 import { PostView } from "../../components/PostView";
 import { useClock } from "../../context/ClockProvider";
+import { useAudienceNames } from "../../hooks/useAudienceNames";
 import { strings } from "../../i18n/en";
 import { type PostValues, readValues } from "./postValues";
 import { styles } from "./PreviewSheet.styles";
-import { useAudienceNames } from "./useAudienceNames";
 
 interface PreviewSheetProps {
   values: PostValues;

@@ -8,10 +8,10 @@ import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { Notice } from "../../components/Notice";
 import { NotLoaded } from "../../components/NotLoaded";
 import { useClock } from "../../context/ClockProvider";
+import { useAudienceNames } from "../../hooks/useAudienceNames";
 import { strings } from "../../i18n/en";
 import { stateOf } from "../../utils/postState";
 import { formatMoment } from "../../utils/when";
-import { useAudienceNames } from "./useAudienceNames";
 
 const words = strings.editor.confirm;
 

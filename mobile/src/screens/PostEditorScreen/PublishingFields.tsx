@@ -1,4 +1,4 @@
-import { DEFAULT_TOPICS, TOPICS } from "@tribal-news/contract";
+import { DEFAULT_TOPICS } from "@tribal-news/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { AudienceField } from "../../components/AudienceField";
@@ -7,13 +7,10 @@ import { OneOfField, YesNoField } from "../../components/ChoiceFields";
 import { WallTimeField } from "../../components/DateFields";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
+import { TOPIC_CHOICES } from "../../utils/choices";
 import type { PostForm } from "./postValues";
 
 const words = strings.editor;
-const TOPIC_CHOICES = TOPICS.filter((topic) => topic !== "emergency").map((value) => ({
-  value,
-  label: strings.accounts.me.topics[value],
-}));
 
 interface PublishingFieldsProps {
   control: PostForm["control"];

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { groupsQuery } from "../../api/groups";
+import { groupsQuery } from "../api/groups";
 
 export function useAudienceNames(groupIds: string[]): string[] {
   const { data: groups = [] } = useQuery(groupsQuery);
