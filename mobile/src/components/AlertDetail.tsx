@@ -10,7 +10,7 @@ import { useCommunity } from "../hooks/useCommunity";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { alertPoster } from "../utils/alertPoster";
-import { dotted } from "../utils/postWords";
+import { dotted } from "../utils/text";
 import { showToast, toastFailure } from "../utils/toast";
 import { formatMoment } from "../utils/when";
 import { AlertSummary } from "./AlertSummary";

@@ -9,7 +9,7 @@ import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import { hasLargeText } from "../styles/tokens";
 import { unconfirmedEnd } from "../utils/alertWords";
-import { dotted } from "../utils/postWords";
+import { dotted } from "../utils/text";
 import { formatAgo } from "../utils/when";
 import { lookOf } from "./alertLook";
 import { styles } from "./AlertStrip.styles";

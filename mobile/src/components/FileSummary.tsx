@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { shared } from "../styles/shared";
 import { hasLargeText } from "../styles/tokens";
 import { fileFacts } from "../utils/fileFacts";
+import { dotted } from "../utils/text";
 import { AppText } from "./AppText";
 import { styles } from "./FileSummary.styles";
 import { Icon } from "./Icon";
@@ -24,7 +25,7 @@ export function FileSummary({ file, note }: { file: StoredFile; note?: string })
       <View style={shared.fill}>
         <AppText variant="strong">{file.name}</AppText>
         <AppText variant="small" tone="secondary" aria-live="polite">
-          {[fileFacts(file), note].filter(Boolean).join(" · ")}
+          {dotted(fileFacts(file), note)}
         </AppText>
       </View>
     </View>

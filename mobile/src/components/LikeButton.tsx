@@ -2,6 +2,7 @@ import type { Post } from "@tribal-news/contract";
 import type { ReactElement } from "react";
 import { useLike } from "../hooks/useLike";
 import { strings } from "../i18n/en";
+import { dotted } from "../utils/text";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -25,7 +26,7 @@ export function LikeButton({
         look="outlined"
         icon="heart"
         outlineIcon={!isLiked}
-        label={isWaiting ? `${label} · ${feed.waiting}` : label}
+        label={dotted(label, isWaiting && feed.waiting)}
         onPress={toggle}
       />
     );

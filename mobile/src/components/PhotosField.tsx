@@ -5,6 +5,7 @@ import { type PickedFile, pickPhotos } from "../device/pickers";
 import { useUploads } from "../hooks/useUploads";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
+import type { ChosenPhoto } from "../utils/chosenPhotos";
 import { showToast } from "../utils/toast";
 import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
@@ -13,11 +14,6 @@ import { Photo } from "./Photo";
 import { styles } from "./PhotosField.styles";
 import { TextField } from "./TextField";
 import { UploadControls } from "./UploadControls";
-
-interface ChosenPhoto {
-  key: string;
-  alt: string;
-}
 
 const { media } = strings;
 

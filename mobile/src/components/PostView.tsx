@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useClock } from "../context/ClockProvider";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
-import { dotted } from "../utils/postWords";
+import { dotted } from "../utils/text";
 import { formatNearDay } from "../utils/when";
 import { AppText } from "./AppText";
 import { DocumentPanel } from "./DocumentPanel";

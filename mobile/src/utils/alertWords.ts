@@ -23,6 +23,12 @@ export function unconfirmedEnd({ ending, expiresAt }: AlertState, clock: Clock):
   );
 }
 
+/** "Updated today at 2:05 pm", or "Ended …". */
+export function lastChangeOf({ endedAt, updatedAt }: AlertState, clock: Clock): string {
+  const { ended, updated } = strings.sending.control;
+  return (endedAt ? ended : updated)(formatMoment(endedAt ?? updatedAt, clock));
+}
+
 export interface AlertStep extends Pick<AlertState, "severity" | "ending"> {
   key: string;
   at: string;

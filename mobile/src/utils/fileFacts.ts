@@ -1,5 +1,6 @@
 import type { StoredFile } from "@tribal-news/contract";
 import { strings } from "../i18n/en";
+import { dotted } from "./text";
 
 const KILOBYTE = 1024;
 
@@ -12,4 +13,4 @@ export function fileSize(bytes: number): string {
 
 /** "PDF · 1.2 MB" */
 export const fileFacts = ({ mime, size }: StoredFile): string =>
-  `${strings.media.types[mime]} · ${fileSize(size)}`;
+  dotted(strings.media.types[mime], fileSize(size));

@@ -11,6 +11,7 @@ import {
 } from "@tribal-news/contract";
 import { strings } from "../i18n/en";
 import { fileFacts } from "./fileFacts";
+import { dotted, present } from "./text";
 import {
   type Clock,
   formatDay,
@@ -24,16 +25,13 @@ import {
 const { feed, formats } = strings;
 const EXCERPT_LENGTH = 110;
 
-type Part = string | null | undefined | false;
-
-const present = (...parts: Part[]): string[] => parts.flatMap((part) => part || []);
-
-export const dotted = (...parts: Part[]): string => present(...parts).join(" · ");
-
 export function kindOf({ kind, category, alert }: Post): string {
   if (kind === "alert") return alert?.endedAt ? feed.endedAlert : feed.alert;
   return kind === "pressRelease" ? feed.pressRelease : feed.kinds[category];
 }
+
+export const audienceOf = ({ audienceNames }: Post): string =>
+  audienceNames.join(", ") || strings.common.everyone;
 
 export interface EventWords extends EventSpan {
   days: string;

@@ -21,8 +21,6 @@ export interface Clock {
   phoneZone: Zone;
 }
 
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-
 export const todayOf = ({ now, zone }: Clock): string => dayInZone(now, zone);
 
 export const isThisYear = (day: string, clock: Clock): boolean =>

@@ -14,6 +14,8 @@ import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { shared } from "../../styles/shared";
+import { lastChangeOf } from "../../utils/alertWords";
+import { audienceOf } from "../../utils/postWords";
 import { standingPill } from "../../utils/standingPill";
 import { formatMoment } from "../../utils/when";
 import { DeliveryCard } from "./DeliveryCard";
@@ -52,13 +54,12 @@ export function AlertControlScreen({
   }
   const { alert } = post;
   const order = orderUpdate(post.title);
-  const dated = alert.endedAt ? words.ended : words.updated;
   return (
     <Screen title={words.title}>
       <View style={shared.card}>
         <View style={shared.wrap}>
           <Pill {...standingPill(alert)} />
-          <Pill label={post.audienceNames.join(", ") || strings.common.everyone} />
+          <Pill label={audienceOf(post)} />
         </View>
         <AppText level={2} variant="heading">
           {post.title}
@@ -69,7 +70,7 @@ export function AlertControlScreen({
           <AppText tone="secondary">{until(formatMoment(alert.expiresAt, clock))}</AppText>
         )}
         <AppText variant="small" tone="secondary">
-          {dated(formatMoment(alert.endedAt ?? alert.updatedAt, clock))}
+          {lastChangeOf(alert, clock)}
         </AppText>
       </View>
       {!alert.ending && (

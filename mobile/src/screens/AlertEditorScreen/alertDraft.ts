@@ -9,6 +9,7 @@ import type { WallTime } from "../../components/DateFields";
 import type { Sendable } from "../../hooks/useSending";
 import { strings } from "../../i18n/en";
 import { startOf } from "../../utils/alertStarts";
+import { type ChosenPhoto, imageFieldsOf } from "../../utils/chosenPhotos";
 import { fromWallTime } from "../../utils/wallTime";
 import type { StartingText } from "./StartingTexts";
 
@@ -19,7 +20,7 @@ export interface AlertDraft extends Sendable {
   isStarted: boolean;
   title: string;
   body: string;
-  photos: { key: string; alt: string }[];
+  photos: ChosenPhoto[];
   audienceGroupIds: string[] | null;
   alert: { severity: Severity; instructions: string; area: string; expiresAt: WallTime };
 }
@@ -71,8 +72,7 @@ export function alertDraftSchema(zone: Zone): z.ZodType<PostInput, AlertDraft> {
       title,
       body,
       audienceGroupIds,
-      imageKeys: photos.map(({ key }) => key),
-      imageAlts: Object.fromEntries(photos.map(({ key, alt }) => [key, alt])),
+      ...imageFieldsOf(photos),
       alert: { ...alert, area: alert.area.trim() || null, expiresAt: expiry.iso },
     };
   }, postInputSchema);

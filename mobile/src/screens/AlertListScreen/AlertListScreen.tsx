@@ -10,23 +10,23 @@ import { Screen } from "../../components/Screen";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
+import { lastChangeOf } from "../../utils/alertWords";
+import { audienceOf } from "../../utils/postWords";
 import { standingPill } from "../../utils/standingPill";
-import { formatMoment } from "../../utils/when";
 
-const { list: words, control, editor } = strings.sending;
+const { list: words, editor } = strings.sending;
 
 export function AlertListScreen({ navigation }: ScreenProps<"AlertList">): ReactElement {
   const clock = useClock();
   const query = useInfiniteQuery(sentAlertsQuery);
 
-  function renderCard({ id, title, alert, audienceNames }: Post): ReactElement {
-    const audience = { label: audienceNames.join(", ") || strings.common.everyone };
-    const dated = alert?.endedAt ? control.ended : control.updated;
+  function renderCard(post: Post): ReactElement {
+    const { id, title, alert } = post;
     return (
       <LinkCard
         title={title}
-        pills={alert ? [standingPill(alert), audience] : []}
-        detail={alert ? dated(formatMoment(alert.endedAt ?? alert.updatedAt, clock)) : undefined}
+        pills={alert ? [standingPill(alert), { label: audienceOf(post) }] : []}
+        detail={alert ? lastChangeOf(alert, clock) : undefined}
         onPress={() => navigation.navigate("AlertControl", { id })}
       />
     );

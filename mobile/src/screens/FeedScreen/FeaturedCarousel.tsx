@@ -15,7 +15,8 @@ import { strings } from "../../i18n/en";
 import { navigator } from "../../navigations/routes";
 import { shared } from "../../styles/shared";
 import { colours } from "../../styles/tokens";
-import { dotted, gistOf } from "../../utils/postWords";
+import { gistOf } from "../../utils/postWords";
+import { dotted } from "../../utils/text";
 import { styles } from "./FeaturedCarousel.styles";
 
 const HEIGHT = 180 * Math.max(1, textScale);

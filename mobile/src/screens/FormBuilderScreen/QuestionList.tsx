@@ -10,6 +10,7 @@ import { FieldFrame } from "../../components/FieldFrame";
 import { RoundButton } from "../../components/RoundButton";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
+import { dotted } from "../../utils/text";
 import { QuestionSheet } from "./QuestionSheet";
 
 const words = strings.forms.builder;
@@ -49,8 +50,10 @@ export function QuestionList({
           <View key={field.key} style={shared.card}>
             <AppText variant="strong">{field.label}</AppText>
             <AppText variant="small" tone="secondary">
-              {words.types[field.type]} ·{" "}
-              {field.required ? words.required : strings.forms.fill.optional}
+              {dotted(
+                words.types[field.type],
+                field.required ? words.required : strings.forms.fill.optional,
+              )}
             </AppText>
             <View style={shared.wrap}>
               <RoundButton

@@ -10,6 +10,7 @@ import { FileField } from "../../components/FileField";
 import { TextField } from "../../components/TextField";
 import { NUMBER_KEYPAD } from "../../device/numberKeypad";
 import { strings } from "../../i18n/en";
+import { dotted } from "../../utils/text";
 
 const words = strings.forms.fill;
 
@@ -23,11 +24,8 @@ function choicesFor({ options }: FormField, chosen: string[]): Choice<string>[] 
 }
 
 function hintFor({ required, type, maxLength }: FormField): string | undefined {
-  const hints = [
-    !required && words.optional,
-    holdsText(type) && maxLength && words.withLimit(maxLength),
-  ];
-  return hints.filter(Boolean).join(" · ") || undefined;
+  const limit = holdsText(type) && maxLength ? words.withLimit(maxLength) : null;
+  return dotted(!required && words.optional, limit) || undefined;
 }
 
 interface QuestionProps extends BoundField<Answer> {

@@ -7,6 +7,7 @@ import { CardList } from "../../components/CardList";
 import { LinkCard } from "../../components/LinkCard";
 import { Screen } from "../../components/Screen";
 import { strings } from "../../i18n/en";
+import { dotted } from "../../utils/text";
 import { GroupSheet } from "./GroupSheet";
 
 const words = strings.office.groups;
@@ -27,13 +28,11 @@ export function GroupsScreen(): ReactElement {
         renderCard={(group) => (
           <LinkCard
             title={group.name}
-            detail={[
+            detail={dotted(
               words.members(group.memberCount),
               group.builtIn && words.builtIn,
               group.description,
-            ]
-              .filter(Boolean)
-              .join(" · ")}
+            )}
             onPress={() => setEditing({ group })}
           />
         )}

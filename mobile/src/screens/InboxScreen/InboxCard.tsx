@@ -9,7 +9,8 @@ import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
 import { standingPill } from "../../utils/standingPill";
-import { capitalised, formatAgo } from "../../utils/when";
+import { capitalised } from "../../utils/text";
+import { formatAgo } from "../../utils/when";
 import { styles } from "./InboxScreen.styles";
 
 const words = strings.inbox;

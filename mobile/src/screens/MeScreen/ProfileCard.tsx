@@ -2,7 +2,7 @@ import type { User } from "@tribal-news/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
-import { Pill } from "../../components/Pill";
+import { PillRow } from "../../components/PillRow";
 import { RoundButton } from "../../components/RoundButton";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
@@ -29,11 +29,7 @@ export function ProfileCard({ user, onEdit }: { user: User; onEdit: () => void }
         {words.groups}
       </AppText>
       {user.groupNames.length > 0 ? (
-        <View style={shared.wrap}>
-          {user.groupNames.map((name) => (
-            <Pill key={name} label={name} tone="brand" />
-          ))}
-        </View>
+        <PillRow pills={user.groupNames.map((label) => ({ label, tone: "brand" }))} />
       ) : (
         <AppText>{words.noGroups}</AppText>
       )}

@@ -18,6 +18,7 @@ import type { Resolver, UseFormReturn } from "react-hook-form";
 import type { Attempts } from "../../api/managedPosts";
 import type { WallTime } from "../../components/DateFields";
 import { strings } from "../../i18n/en";
+import { type ChosenPhoto, imageFieldsOf } from "../../utils/chosenPhotos";
 import { fromWallTime, toWallTime } from "../../utils/wallTime";
 
 /** A post as it is typed. Fields of other categories stay, so that switching back loses nothing. */
@@ -33,7 +34,7 @@ export interface PostValues {
   location: string;
   jobClosesAt: string;
   formId: string | null;
-  photos: { key: string; alt: string }[];
+  photos: ChosenPhoto[];
   documentKey: string | null;
   audienceGroupIds: string[] | null;
   featured: boolean;
@@ -130,8 +131,7 @@ export function readValues(
     location: ((isEvent || category === "job") && values.location) || null,
     jobClosesAt: (category === "job" && values.jobClosesAt) || null,
     formId: category === "form" ? values.formId : null,
-    imageKeys: photos.map(({ key }) => key),
-    imageAlts: Object.fromEntries(photos.map(({ key, alt }) => [key, alt])),
+    ...imageFieldsOf(photos),
     documentKey: values.documentKey,
     audienceGroupIds: audience.data ?? [],
     featured: values.featured,

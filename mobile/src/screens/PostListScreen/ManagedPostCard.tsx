@@ -7,7 +7,8 @@ import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
 import type { Tone } from "../../styles/tokens";
 import { type PostState, stateOf } from "../../utils/postState";
-import { dotted } from "../../utils/postWords";
+import { audienceOf } from "../../utils/postWords";
+import { dotted } from "../../utils/text";
 import { formatMoment } from "../../utils/when";
 
 const words = strings.editor;
@@ -38,7 +39,7 @@ export function ManagedPostCard({ post }: { post: Post }): ReactElement {
       pills={pillsFor(post)}
       detail={dotted(
         post.kind === "pressRelease" ? words.pressRelease : words.categories[post.category],
-        post.audienceNames.join(", ") || strings.common.everyone,
+        audienceOf(post),
         post.publishAt && formatMoment(post.publishAt, clock),
       )}
       onPress={() =>
