@@ -1,7 +1,7 @@
 import { phone } from "expo-calendar";
 import { Linking, Platform } from "react-native";
 import { Button } from "../../src/components/Button";
-import { useAddToCalendar } from "../../src/hooks/useAddToCalendar";
+import { addToCalendar } from "../../src/utils/addToCalendar";
 import { goTo, openApp, press, screen, startStandIn } from "../support/app";
 import { mount } from "./support";
 
@@ -22,14 +22,10 @@ beforeEach(() => {
   ];
 });
 
-function Adder({ post }) {
-  const add = useAddToCalendar();
-  return <Button label="Add" onPress={() => Promise.all([add(post), add(post)])} />;
-}
-
 /** Taps twice in a hurry, and waits for the toast. */
 async function add(post, toast = "Added to your calendar") {
-  await mount(<Adder post={post} />);
+  const tapTwice = () => Promise.all([addToCalendar(post), addToCalendar(post)]);
+  await mount(<Button label="Add" onPress={tapTwice} />);
   await press("Add");
   await screen.findByText(toast);
 }

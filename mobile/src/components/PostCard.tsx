@@ -2,12 +2,13 @@ import type { Post } from "@tribal-news/contract";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useClock } from "../context/ClockProvider";
-import { useAddToCalendar } from "../hooks/useAddToCalendar";
 import { useCardPhotoWidth } from "../hooks/useCardPhotoWidth";
 import { strings } from "../i18n/en";
 import { navigator } from "../navigations/routes";
 import { shared } from "../styles/shared";
 import { hasLargeText } from "../styles/tokens";
+import { addToCalendar } from "../utils/addToCalendar";
+import { postPills } from "../utils/postPills";
 import { eventWords, gistBesideTile, gistOf, kindOf } from "../utils/postWords";
 import { capitalised } from "../utils/text";
 import { formatAgo } from "../utils/when";
@@ -19,7 +20,6 @@ import { Photo } from "./Photo";
 import type { PillProps } from "./Pill";
 import { PillRow } from "./PillRow";
 import { styles } from "./PostCard.styles";
-import { postPills } from "./postPills";
 import { Touchable } from "./Touchable";
 
 const { feed } = strings;
@@ -37,7 +37,6 @@ export interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, standing }: PostCardProps): ReactElement {
   const clock = useClock();
-  const addToCalendar = useAddToCalendar();
   const photoWidth = useCardPhotoWidth();
   const event = eventWords(post, clock);
   const tiled = hasLargeText ? null : event;

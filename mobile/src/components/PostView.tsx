@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useClock } from "../context/ClockProvider";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
+import { postPills } from "../utils/postPills";
 import { dotted } from "../utils/text";
 import { formatNearDay } from "../utils/when";
 import { AppText } from "./AppText";
@@ -12,7 +13,6 @@ import { MarkdownBody } from "./MarkdownBody";
 import { PhotoGallery } from "./PhotoGallery";
 import { PillRow } from "./PillRow";
 import { PostFacts } from "./PostFacts";
-import { postPills } from "./postPills";
 
 /** A whole post, as readers and the editor's preview show it. */
 export function PostView({ post }: { post: Post }): ReactElement {

@@ -1,6 +1,6 @@
 import { alertStanding, type AlertState } from "@tribal-news/contract";
-import { lookOf } from "../components/alertLook";
 import type { PillProps } from "../components/Pill";
+import { lookOf } from "./alertLook";
 
 export function standingPill(alert: Pick<AlertState, "severity" | "ending">): PillProps {
   const { icon, accent, ink } = lookOf(alert);

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { Button } from "../../components/Button";
 import { LinkCard } from "../../components/LinkCard";
-import { NotificationWarning } from "../../components/NotificationWarning";
 import { Screen } from "../../components/Screen";
 import { strings } from "../../i18n/en";
 import { navigator } from "../../navigations/routes";
@@ -9,6 +8,7 @@ import { useUser } from "../../store/session";
 import { countUnsentWork } from "../../store/unsentWork";
 import { DeletionSheet, SignOutSheet } from "./LeavingSheets";
 import { NameSheet } from "./NameSheet";
+import { NotificationWarning } from "./NotificationWarning";
 import { ProfileCard } from "./ProfileCard";
 import { TopicSwitches } from "./TopicSwitches";
 

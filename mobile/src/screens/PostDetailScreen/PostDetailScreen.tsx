@@ -3,7 +3,6 @@ import { type ReactElement } from "react";
 import { cachedPosts } from "../../api/cachedPosts";
 import { hasStatus } from "../../api/failure";
 import { postQuery } from "../../api/posts";
-import { AlertDetail } from "../../components/AlertDetail";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { EmptyState } from "../../components/EmptyState";
@@ -13,14 +12,15 @@ import { PostView } from "../../components/PostView";
 import { RoundButton } from "../../components/RoundButton";
 import { Screen } from "../../components/Screen";
 import { shareText } from "../../device/sharing";
-import { useAddToCalendar } from "../../hooks/useAddToCalendar";
 import { useCommunity } from "../../hooks/useCommunity";
 import { strings } from "../../i18n/en";
 import type { ScreenProps } from "../../navigations/routes";
 import { withAccount } from "../../navigations/signInFlow";
 import { useUser } from "../../store/session";
+import { addToCalendar } from "../../utils/addToCalendar";
 import { kindOf } from "../../utils/postWords";
 import { toastFailure } from "../../utils/toast";
+import { AlertDetail } from "./AlertDetail";
 
 const { feed, common } = strings;
 
@@ -32,7 +32,6 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<"PostDetail"
   const { post, checkedAt } = cachedPosts().get(id) ?? { post: query.data, checkedAt: 0 };
   const user = useUser();
   const publicUrl = useCommunity()?.publicUrl;
-  const addToCalendar = useAddToCalendar();
 
   if (isGone) {
     const signIn = user ? undefined : { label: common.signIn, onPress: () => withAccount() };

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colours, space } from "../styles/tokens";
+import { colours, space } from "../../styles/tokens";
 
 export const styles = StyleSheet.create({
   step: { flexDirection: "row", gap: space.md },

@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
-import { FLEETING } from "../api/serverCache";
-import { notifier } from "../device/notifier";
-import { strings } from "../i18n/en";
-import { Button } from "./Button";
-import { Notice } from "./Notice";
+import { FLEETING } from "../../api/serverCache";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { notifier } from "../../device/notifier";
+import { strings } from "../../i18n/en";
 
 const words = strings.inbox;
 

@@ -1,6 +1,6 @@
 import type { AlertEnding, AlertState, Severity } from "@tribal-news/contract";
+import type { IconName } from "../components/Icon";
 import { colours, type Tone } from "../styles/tokens";
-import type { IconName } from "./Icon";
 
 export interface AlertLook {
   /** Each standing has its own shape, so that colour never tells it alone. */

@@ -1,8 +1,8 @@
 import { type Category, isJobOpen, type Post } from "@tribal-news/contract";
+import type { PillProps } from "../components/Pill";
 import { strings } from "../i18n/en";
-import { kindOf } from "../utils/postWords";
-import type { Clock } from "../utils/when";
-import type { PillProps } from "./Pill";
+import { kindOf } from "./postWords";
+import type { Clock } from "./when";
 
 const { feed } = strings;
 

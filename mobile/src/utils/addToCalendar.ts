@@ -5,12 +5,13 @@ import { CallFailure } from "../api/failure";
 import { serverCache } from "../api/serverCache";
 import { putInCalendar } from "../device/calendar";
 import { strings } from "../i18n/en";
-import { showToast } from "../utils/toast";
+import { showToast } from "./toast";
 
 const words = strings.media.calendar;
 const beingAdded = new Set<string>();
 
-async function addToCalendar(post: Post): Promise<void> {
+/** The press handler of "Add to calendar". It says how it went in a toast, and never throws. */
+export async function addToCalendar(post: Post): Promise<void> {
   const { id, eventStart } = post;
   // A second tap would look for the entry before the first had made it.
   if (eventStart === null || beingAdded.has(id)) return;
@@ -29,6 +30,3 @@ async function addToCalendar(post: Post): Promise<void> {
     beingAdded.delete(id);
   }
 }
-
-/** The press handler of "Add to calendar". It says how it went in a toast, and never throws. */
-export const useAddToCalendar = (): ((post: Post) => Promise<void>) => addToCalendar;

@@ -1,17 +1,17 @@
 import type { AlertState } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { useClock } from "../context/ClockProvider";
-import { strings } from "../i18n/en";
-import { shared } from "../styles/shared";
-import { stepsOf } from "../utils/alertWords";
-import { capitalised, dotted } from "../utils/text";
-import { formatMoment } from "../utils/when";
-import { lookOf } from "./alertLook";
+import { AppText } from "../../components/AppText";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { useClock } from "../../context/ClockProvider";
+import { strings } from "../../i18n/en";
+import { shared } from "../../styles/shared";
+import { lookOf } from "../../utils/alertLook";
+import { stepsOf } from "../../utils/alertWords";
+import { capitalised, dotted } from "../../utils/text";
+import { formatMoment } from "../../utils/when";
 import { styles } from "./AlertTimeline.styles";
-import { AppText } from "./AppText";
-import { Button } from "./Button";
-import { Icon } from "./Icon";
 
 // An advisory can gather updates for months, and the notice itself is below them.
 const FIRST_SHOWN = 6;
