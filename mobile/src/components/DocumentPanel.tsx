@@ -6,7 +6,7 @@ import { printFile } from "../device/printing";
 import { handOver, openFile, shareFile } from "../device/sharing";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { strings } from "../i18n/en";
-import { downloadDocument, lookForDocument, useDownloads } from "../store/keptFiles";
+import { downloadDocument, lookForDocument, useDownloads } from "../store/downloads";
 import { shared } from "../styles/shared";
 import { showToast } from "../utils/toast";
 import { AppText } from "./AppText";

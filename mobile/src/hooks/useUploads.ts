@@ -4,13 +4,8 @@ import { useEffect, useRef, useState } from "react";
 import { isOfflineFailure, messageOf } from "../api/failure";
 import { uploadFile } from "../api/media";
 import { files } from "../device/files";
-import {
-  type Accepts,
-  checkType,
-  type PickedFile,
-  prepareFile,
-  UnfitFile,
-} from "../device/pickers";
+import { type Accepts, checkType, type PickedFile, UnfitFile } from "../device/pickers";
+import { prepareFile } from "../device/prepareFile";
 import { strings } from "../i18n/en";
 import { uploadsUnderWay } from "../store/uploads";
 
