@@ -40,7 +40,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
   const [isPulled, setPulled] = useState(false);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
-      <View style={[shared.column, styles.cell]}>{renderCard(item)}</View>
+      <View style={[shared.column, shared.inset]}>{renderCard(item)}</View>
     ),
     [renderCard],
   );
@@ -65,7 +65,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <View style={[shared.column, styles.cell]}>
+        <View style={[shared.column, shared.inset]}>
           {query.data === undefined ? <NotLoaded query={query} /> : <EmptyState {...empty} />}
         </View>
       }

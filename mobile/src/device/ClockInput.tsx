@@ -1,10 +1,11 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import moment from "moment";
-import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { Platform } from "react-native";
 import { AppText } from "../components/AppText";
 import { Button } from "../components/Button";
 import { Touchable } from "../components/Touchable";
+import { useLatestRef } from "../hooks/useLatestRef";
 import { strings } from "../i18n/en";
 import { shared } from "../styles/shared";
 import type { ClockInputProps } from "./ClockInput.types";
@@ -26,15 +27,14 @@ export function ClockInput({
   const chosen = moment.utc(value || moment().startOf("hour").format(STORED[mode]), STORED[mode]);
   const shown = value ? chosen.format(SHOWN[mode]) : strings.common.choose;
   // Android's dialog goes back to `value` whenever a callback changes, so these two never do.
-  const latestOnChange = useRef(onChange);
-  useEffect(() => void (latestOnChange.current = onChange));
+  const latestOnChange = useLatestRef(onChange);
   const close = useCallback(() => setOpen(false), []);
   const choose = useCallback(
     (_event: unknown, date: Date) => {
       setOpen(staysOpen);
       latestOnChange.current(moment.utc(date).format(STORED[mode]));
     },
-    [mode],
+    [mode, latestOnChange],
   );
 
   return (

@@ -8,6 +8,7 @@ import { type Accepts, checkType, type PickedFile, UnfitFile } from "../device/p
 import { prepareFile } from "../device/prepareFile";
 import { strings } from "../i18n/en";
 import { uploadsUnderWay } from "../store/uploads";
+import { useLatestRef } from "./useLatestRef";
 
 interface Job {
   file: PickedFile;
@@ -35,8 +36,7 @@ export function useUploads(accepts: Accepts, onStored: (stored: StoredFile) => v
   const [share, setShare] = useState<number | null>(null);
   const [outcome, setOutcome] = useState<{ problem?: string; unsent: Job[] }>({ unsent: [] });
   const stopper = useRef<AbortController>(null);
-  const latestOnStored = useRef(onStored);
-  useEffect(() => void (latestOnStored.current = onStored));
+  const latestOnStored = useLatestRef(onStored);
   useEffect(() => () => stopper.current?.abort(), []);
 
   async function send(jobs: Job[]): Promise<void> {

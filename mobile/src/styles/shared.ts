@@ -7,6 +7,8 @@ export const shared = StyleSheet.create({
   /** The centred, readable column of a wide screen. */
   column: { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
   page: { padding: space.gutter, gap: space.lg },
+  /** The margins of one row in a list. */
+  inset: { paddingHorizontal: space.gutter, paddingTop: space.md },
   stack: { gap: space.md },
   tightStack: { gap: space.xs },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },

@@ -92,7 +92,7 @@ export function FeedList({
           <>
             {header}
             {searchesPhone && (
-              <View style={[shared.column, styles.inset]}>
+              <View style={[shared.column, shared.inset]}>
                 <Notice icon="wifi" text={feed.searchingSaved} />
               </View>
             )}

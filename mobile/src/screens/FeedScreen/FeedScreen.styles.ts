@@ -3,6 +3,5 @@ import { colours, radii, space } from "../../styles/tokens";
 
 export const styles = StyleSheet.create({
   searchBand: { paddingBottom: space.md, backgroundColor: colours.surface },
-  inset: { paddingHorizontal: space.gutter, paddingTop: space.md },
   newPosts: { position: "absolute", top: space.md, alignSelf: "center", borderRadius: radii.pill },
 });

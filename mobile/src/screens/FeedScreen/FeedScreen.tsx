@@ -80,7 +80,7 @@ export function FeedScreen(): ReactElement {
     >
       {isSearching && (
         <View style={styles.searchBand}>
-          <View style={[shared.column, styles.inset]}>
+          <View style={[shared.column, shared.inset]}>
             <TextField
               autoFocus
               hidesLabel

@@ -1,11 +1,12 @@
 import type { Answer, FormField, MyForm, Submission } from "@tribal-news/contract";
-import { memo, type ReactElement, useCallback, useEffect, useRef } from "react";
+import { memo, type ReactElement, useCallback } from "react";
 import { type Control, useController } from "react-hook-form";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { useLatestRef } from "../../hooks/useLatestRef";
 import { strings } from "../../i18n/en";
 import { useDrafts, useHasUnsentDraft } from "../../store/drafts";
 import { editDraft } from "../../store/draftSync";
@@ -50,17 +51,14 @@ export function FormEditor({ form, onSubmitted }: FormEditorProps): ReactElement
   const { control, getValues, getFieldState, trigger } = editor;
   const hasUnsent = useHasUnsentDraft(form.id);
   const refusal = useDrafts(({ refusals }) => refusals[form.id]);
-  const shown = useRef(form);
-  useEffect(() => {
-    shown.current = form;
-  });
+  const shown = useLatestRef(form);
 
   const onEdited = useCallback(
     (name: string) => {
       void editDraft(shown.current, toAnswers(shown.current.fields, getValues()));
       if (getFieldState(name).error) void trigger(name);
     },
-    [getValues, getFieldState, trigger],
+    [shown, getValues, getFieldState, trigger],
   );
 
   const flow = useSubmission(form, editor, onSubmitted);

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { itemsOf } from "../../api/paged";
 import { receivedRequestsQuery } from "../../api/requests";
-import { styles } from "../../components/CardList.styles";
 import { LinkCard } from "../../components/LinkCard";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
@@ -15,7 +14,7 @@ export function AuthorizationsLink(): ReactElement {
   const count = itemsOf(pending.data).length;
   const label = strings.forms.toAnswer(count, pending.hasNextPage);
   return (
-    <View style={[shared.column, styles.cell]}>
+    <View style={[shared.column, shared.inset]}>
       <LinkCard
         icon="file-signature"
         title={strings.forms.authorizations}

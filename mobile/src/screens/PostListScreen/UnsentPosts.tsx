@@ -7,7 +7,6 @@ import { LinkCard } from "../../components/LinkCard";
 import { strings } from "../../i18n/en";
 import { unsentPosts } from "../../store/editorDrafts";
 import { shared } from "../../styles/shared";
-import { styles } from "./UnsentPosts.styles";
 
 const words = strings.editor;
 
@@ -21,7 +20,7 @@ export function UnsentPosts(): ReactElement | null {
   });
   if (drafts.length === 0) return null;
   return (
-    <View style={[shared.column, shared.stack, styles.cards]}>
+    <View style={[shared.column, shared.stack, shared.inset]}>
       {drafts.map(({ editedPost, isUnconfirmed, title = editedPost?.title }) => (
         <LinkCard
           key={editedPost?.id ?? ""}
