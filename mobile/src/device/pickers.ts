@@ -2,7 +2,6 @@ import { FILE_TYPES, type FileType } from "@tribal-news/contract";
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { strings } from "../i18n/en";
-import { fileSize } from "../utils/fileFacts";
 import type { LocalFile } from "./files.types";
 
 export type Accepts = "document" | "image" | "any";
