@@ -61,6 +61,16 @@ export function clientFor(url, session = null) {
         status: "published",
         ...fields,
       }),
+    /** Opens a form with one question to any account, with `changes` laid over it. Needs an administrator. */
+    addForm: (changes = {}) =>
+      client.post("/admin/forms", {
+        title: "Jacket order",
+        fields: [{ key: "name", label: "Your name", type: "text", required: true }],
+        requiresSignature: false,
+        audienceGroupIds: [],
+        open: true,
+        ...changes,
+      }),
   };
   for (const verb of ["get", "post", "put", "patch", "delete"]) {
     client[verb] = async (...call) => bodyOf(await client.send(verb.toUpperCase(), ...call));
