@@ -10,12 +10,9 @@ test("a file answer survives as a draft, reaches the office and prints there", a
 }) => {
   const admin = await community.join({ role: "admin" });
   const member = await community.join();
-  const { id } = await admin.post("/admin/forms", {
+  const { id } = await admin.addForm({
     title: "Travel claim",
     fields: [{ key: "proof", label: "Receipt", type: "file", required: true }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
   });
   await openApp(page, community, { as: member, path: `forms/${id}` });
   await button(page, "Submit").click();

@@ -25,12 +25,7 @@ const FIELDS = [
 async function officeIn(community, changes) {
   const admin = await community.join({ role: "admin" });
   const member = await community.join({ name: "Wren Sampleton" });
-  const form = { title: "Winter jacket order", fields: FIELDS, audienceGroupIds: [], open: true };
-  const { id } = await admin.post("/admin/forms", {
-    ...form,
-    requiresSignature: false,
-    ...changes,
-  });
+  const { id } = await admin.addForm({ title: "Winter jacket order", fields: FIELDS, ...changes });
   return { admin, member, id, path: `forms/${id}`, onServer: () => member.get(`/forms/${id}`) };
 }
 

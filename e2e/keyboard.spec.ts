@@ -33,13 +33,7 @@ test("a member signs in, reads, and fills in and signs a form with no mouse", as
   const admin = await community.join({ role: "admin" });
   const member = await community.join();
   await admin.publish({ title: "The hall reopens" });
-  const form = await admin.post("/admin/forms", {
-    title: "Jacket order",
-    fields: FIELDS,
-    requiresSignature: true,
-    audienceGroupIds: [],
-    open: true,
-  });
+  const form = await admin.addForm({ fields: FIELDS, requiresSignature: true });
   const { keyboard } = page;
 
   await openApp(page, community);

@@ -69,12 +69,8 @@ test("a toast stays clear of a tall footer", async ({ page, community }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await enlargeText(page);
   const admin = await community.join({ role: "admin" });
-  const { id } = await admin.post("/admin/forms", {
-    title: "Jacket order",
+  const { id } = await admin.addForm({
     fields: [{ key: "name", label: "Your name", type: "text" }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
   });
   await openApp(page, community, { as: admin, path: `forms/${id}` });
   await field(page, "Your name").waitFor();

@@ -29,12 +29,8 @@ test("after a sign-out the next person finds no Staff post, draft or waiting mes
 }) => {
   const { admin, staff } = await staffOffice(community);
   const member = await community.join();
-  const form = await admin.post("/admin/forms", {
-    title: "Jacket order",
+  const form = await admin.addForm({
     fields: [{ key: "name", label: "Your name", type: "text", required: false }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
   });
   const ticket = await staff.post("/tickets", { subject: "No sound", text: "Since May" });
   await openApp(page, community);

@@ -115,13 +115,7 @@ test("cancelling an event names the pin it takes, notifies again and moves nothi
 
 test("a press release, and a post that opens a form", async () => {
   const { admin, posts } = await openEditor();
-  const form = await admin.post("/admin/forms", {
-    title: "Jacket order",
-    fields: [{ key: "name", label: "Your name", type: "text", required: true }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: false,
-  });
+  const form = await admin.addForm({ open: false });
   await type("Title", "Treaty signed");
   await press("Press release", "checkbox");
   await press("Everyone", "radio");

@@ -182,13 +182,7 @@ test("the next account gets no Staff post, draft or queued message of the last",
   const { standIn, admin, member } = await office();
   const staff = await standIn.join({ role: "staff" });
   await admin.publish({ title: "Payroll dates", audienceGroupIds: staff.user.groupIds });
-  const form = await admin.post("/admin/forms", {
-    title: "Jacket order",
-    fields: [{ key: "name", label: "Your name", type: "text", required: true }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
-  });
+  const form = await admin.addForm();
   const { id } = await staff.post("/tickets", { subject: "No sound", text: "Since Monday" });
   await openApp({ as: staff });
   await sees("Payroll dates");

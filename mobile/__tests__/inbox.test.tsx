@@ -173,12 +173,9 @@ test("a warning leaves the tray when it expires, and an all-clear stays", async 
 });
 
 test("an Inbox item opens its form, its request or its ticket", async () => {
-  const form = await admin.post("/admin/forms", {
+  const form = await admin.addForm({
     title: "Firewood list",
     fields: [{ key: "road", label: "Your road", type: "text", required: true }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
   });
   await sendNotice({ title: "Order your firewood", targetType: "form", targetId: form.id });
   const { key } = await admin.upload(Buffer.from("%PDF-1.4\n%%EOF\n"), "lease.pdf");

@@ -8,14 +8,7 @@ export async function officeWith(changes = {}) {
   const standIn = await startStandIn();
   const admin = await standIn.join({ role: "admin" });
   const member = await standIn.join({ name: "Wren Sampleton" });
-  const { id } = await admin.post("/admin/forms", {
-    title: "Jacket order",
-    fields: [NAME, SIZE],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
-    ...changes,
-  });
+  const { id } = await admin.addForm({ fields: [NAME, SIZE], ...changes });
   const path = `/forms/${id}`;
   async function fill() {
     await openApp({ as: member });

@@ -19,13 +19,7 @@ const releasedRows = ({ owner, post, form, ticket }) => ({
 test("the cache, drafts and outbox that 0.1.0 left on a phone open whole, and are sent", async () => {
   const { standIn, admin, published } = await officeWith({ title: "Feast" });
   const post = published[0].id;
-  const { id: form } = await admin.post("/admin/forms", {
-    title: "Jacket order",
-    fields: [{ key: "name", label: "Your name", type: "text", required: true }],
-    requiresSignature: false,
-    audienceGroupIds: [],
-    open: true,
-  });
+  const { id: form } = await admin.addForm();
   const { id: ticket } = await admin.post("/tickets", { subject: "No sound", text: "Since May" });
   await AsyncStorage.multiSet(
     Object.entries(releasedRows({ owner: admin.user.id, post, form, ticket })),

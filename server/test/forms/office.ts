@@ -10,15 +10,7 @@ export async function testOffice() {
   const community = await testConsole();
   const { admin } = community;
   const member = await community.join({ name: "Wren Sampleton" });
-  const addForm = (changes = {}) =>
-    admin.post("/admin/forms", {
-      title: "Jacket order",
-      fields: [NAME, SIZE, PROOF],
-      requiresSignature: false,
-      audienceGroupIds: [],
-      open: true,
-      ...changes,
-    });
+  const addForm = (changes = {}) => admin.addForm({ fields: [NAME, SIZE, PROOF], ...changes });
   const addRequest = async (changes = {}) =>
     admin.post("/admin/requests", {
       title: "Housing agreement",
