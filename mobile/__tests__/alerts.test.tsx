@@ -4,6 +4,7 @@ import { printAsync } from "expo-print";
 import { AccessibilityInfo, Linking, Share } from "react-native";
 import { refreshPosts } from "../src/api/posts";
 import {
+  findButton,
   goTo,
   openApp,
   pause,
@@ -11,14 +12,13 @@ import {
   pressWhenReady,
   reopenApp,
   screen,
+  sees,
   setSignal,
-  startStandIn,
+  startOffice,
+  takeover,
   waitFor,
 } from "./support/app";
 
-const sees = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
-const band = (name) => screen.findByRole("button", { name });
-const takeover = () => screen.queryByRole("button", { name: "I have read this" });
 const check = async () => {
   await act(refreshPosts);
   await pause(50);
@@ -29,8 +29,7 @@ const NO_SIGNAL = { kind: "portal", method: "GET" };
 
 async function bandOffice() {
   jest.clearAllMocks();
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const send = (title, alert, fields) =>
     admin.publish({
       title,
@@ -50,7 +49,7 @@ test("Sign-in names each alert's standing, ended ones last, and none takes over 
   const mistake = await send("Flood", { severity: "emergency" });
   await update(mistake, { text: "Wrong community.", withdrawn: true });
   await openApp();
-  await band(/^Emergency: Leave North Road/);
+  await findButton(/^Emergency: Leave North Road/);
   const bands = screen.getAllByRole("button", { name: /^(Emergency|Advisory|Withdrawn): / });
   expect(bands).toHaveLength(3);
   expect(bands[1]).toHaveAccessibleName("Advisory: Boil water");
@@ -66,7 +65,7 @@ test("a warning raised to emergency takes over once, with a buzz and an announce
   const { send, update } = await bandOffice();
   const fire = await send("Wildfire", { severity: "warning" });
   await openApp({ as: "guest" });
-  await band(/^Warning: Wildfire/);
+  await findButton(/^Warning: Wildfire/);
   await goTo("Register");
   await update(fire, {
     text: "Buses are leaving.",
@@ -92,13 +91,13 @@ test("a takeover leaves when its alert ends, and waits until the alert editor is
   const { admin, send, update } = await bandOffice();
   await send("Boil water", { severity: "advisory" });
   await openApp({ as: admin });
-  await band("Advisory: Boil water");
+  await findButton("Advisory: Boil water");
   const fire = await send("Wildfire", { severity: "emergency" });
   await check();
-  await band("I have read this");
+  await findButton("I have read this");
   await update(fire, { text: "The fire is out.", allClear: true });
   await check();
-  await band("All clear: Wildfire");
+  await findButton("All clear: Wildfire");
   expect(takeover()).toBeNull();
 
   await goTo("AlertEditor");
@@ -106,17 +105,17 @@ test("a takeover leaves when its alert ends, and waits until the alert editor is
   await send("Flood", { severity: "emergency" });
   await check();
   expect(takeover()).toBeNull();
-  await band("Update “Flood”");
+  await findButton("Update “Flood”");
   await press("Back");
   await pressWhenReady("I have read this");
-  await band(/^Emergency: Flood/);
+  await findButton(/^Emergency: Flood/);
 });
 
 test("an emergency takes over when the app was started with no signal, and again if raised anew", async () => {
   const { standIn, send, update } = await bandOffice();
   await send("Boil water", { severity: "advisory" });
   await openApp({ as: "guest" });
-  await band("Advisory: Boil water");
+  await findButton("Advisory: Boil water");
   await standIn.fail(NO_SIGNAL);
   await reopenApp();
   await goTo("Register");
@@ -137,20 +136,20 @@ test("a warning that expires while the phone is offline stays up as not confirme
   const { standIn, send } = await bandOffice();
   await send("Boil water", { severity: "advisory" });
   await openApp({ as: "guest" });
-  await band("Advisory: Boil water");
+  await findButton("Advisory: Boil water");
   const expiry = Date.now() + 5000;
   await send("Road closed", { severity: "warning", expiresAt: new Date(expiry).toISOString() });
   await check();
-  await band(/^Warning: Road closed/);
+  await findButton(/^Warning: Road closed/);
   await setSignal(standIn, false);
   await pause(expiry - Date.now() + 50);
   await reopenApp();
-  await band(/^Warning: Road closed.*Was due to end .*\d:\d\d.*; not confirmed$/);
+  await findButton(/^Warning: Road closed.*Was due to end .*\d:\d\d.*; not confirmed$/);
   expect(screen.getAllByText(/Road closed/)).toHaveLength(1);
 
   await standIn.runJobs();
   await setSignal(standIn, true);
-  await band("Expired: Road closed");
+  await findButton("Expired: Road closed");
   expect(screen.queryByText(/not confirmed/)).toBeNull();
 });
 

@@ -2,13 +2,14 @@ import { http } from "../src/api/http";
 import { countUnsentWork } from "../src/store/unsentWork";
 import { fromWallTime, toWallTime } from "../src/utils/wallTime";
 import {
+  findButton,
   goTo,
   openApp,
   press,
   reopenApp,
   screen,
   setSignal,
-  startStandIn,
+  startOffice,
   type,
   waitFor,
 } from "./support/app";
@@ -16,8 +17,7 @@ import {
 const NEWS = { category: "news", body: "", audienceGroupIds: [], status: "published" };
 
 async function openEditor(post) {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const stored = post && (await admin.post("/admin/posts", { ...NEWS, ...post }));
   await openApp({ as: admin });
   await goTo("PostEditor", { id: stored?.id });
@@ -29,8 +29,6 @@ async function publish() {
   await press("Publish now");
 }
 
-const listed = (name) => screen.findByRole("button", { name });
-
 test("the audience must be chosen, and a title holds 120 visible characters but not 121", async () => {
   const { posts } = await openEditor();
   await type("Title", "q̓".repeat(121));
@@ -40,7 +38,7 @@ test("the audience must be chosen, and a title holds 120 visible characters but 
   await type("Title", "q̓".repeat(120));
   await press("Everyone", "radio");
   await publish();
-  await listed(/, Published, /);
+  await findButton(/, Published, /);
   expect(await posts()).toMatchObject([{ title: "q̓".repeat(120), audienceGroupIds: [] }]);
   expect(await countUnsentWork()).toBe(0);
 });
@@ -71,7 +69,7 @@ test("a lost reply, a restart and a correction still make one post", async () =>
   await type("Title", "Fish cmap");
   await press("Everyone", "radio");
   await press("Publish");
-  await listed("Publish now");
+  await findButton("Publish now");
   await standIn.fail({ kind: "lostReply", method: "POST", path: "/admin/posts" });
   await press("Publish now");
   await screen.findByText(/^You're offline/);
@@ -84,7 +82,7 @@ test("a lost reply, a restart and a correction still make one post", async () =>
   screen.getByText(/^Your last save was not confirmed/);
   await type("Title", "Fish camp");
   await publish();
-  await listed(/^Fish camp, Published/);
+  await findButton(/^Fish camp, Published/);
   expect(await posts()).toHaveLength(1);
 });
 
@@ -103,7 +101,7 @@ test("cancelling an event names the pin it takes, notifies again and moves nothi
   await press("Save changes");
   await screen.findByText("It takes the pin from “Office hours”.");
   await press("Publish changes");
-  await listed(/^Gathering, Published, Pinned, Cancelled/);
+  await findButton(/^Gathering, Published, Pinned, Cancelled/);
   const { publishAt, eventStart, eventEnd } = stored;
   expect(await admin.get(`/admin/posts/${stored.id}`)).toMatchObject({
     publishAt,
@@ -120,7 +118,7 @@ test("a press release, and a post that opens a form", async () => {
   await press("Press release", "checkbox");
   await press("Everyone", "radio");
   await publish();
-  await listed(/^Treaty signed, Published, Press release/);
+  await findButton(/^Treaty signed, Published, Press release/);
 
   await press("New post");
   await type("Title", "Order a jacket");
@@ -132,7 +130,7 @@ test("a press release, and a post that opens a form", async () => {
   await screen.findByText("Closed to answers");
   await press("Jacket order", "radio");
   await publish();
-  await listed(/^Order a jacket, Published, Form/);
+  await findButton(/^Order a jacket, Published, Form/);
   expect(await posts()).toMatchObject([
     { category: "form", kind: "standard", formId: form.id },
     { category: "news", kind: "pressRelease", formId: null },
@@ -154,7 +152,7 @@ test("an edit is found and carried on after a restart with no signal, and undoes
 
   await setSignal(standIn, true);
   await press("Publish changes");
-  await listed(/^Winter feast, Published/);
+  await findButton(/^Winter feast, Published/);
   await waitFor(() => expect(screen.queryByText("Changes not sent yet")).toBeNull());
   expect((await admin.get(`/admin/posts/${stored.id}`)).body).toBe("At six, in the gym.");
 });
@@ -171,7 +169,7 @@ test("a colleague's newer text is replaced only after a warning", async () => {
 
   await press("Save changes");
   await press("Publish changes");
-  await listed(/^Feast, Published/);
+  await findButton(/^Feast, Published/);
   expect(await storedText()).toBe("At six.");
 });
 
@@ -213,7 +211,7 @@ test("archiving a live post asks first", async () => {
   await openEditor({ title: "Old news" });
   await press("Archive");
   await press("Take it out");
-  await listed(/^Old news, Archived/);
+  await findButton(/^Old news, Archived/);
 });
 
 test("wall times follow the zone, and a skipped or half-given time is refused", () => {

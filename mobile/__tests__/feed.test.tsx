@@ -5,6 +5,7 @@ import {
   PASSWORD,
   press,
   screen,
+  startOffice,
   startStandIn,
   type,
   waitFor,
@@ -15,11 +16,6 @@ const titles = () =>
 const expectTitles = (expected) => waitFor(() => expect(titles()).toEqual(expected));
 const nextWeek = new Date(Date.now() + 7 * 86_400_000).toISOString();
 
-async function bandOffice() {
-  const standIn = await startStandIn();
-  return { standIn, admin: await standIn.join({ role: "admin" }) };
-}
-
 test("acceptance check 1: an empty feed says so, after continuing as a guest", async () => {
   await startStandIn();
   await openApp();
@@ -28,7 +24,7 @@ test("acceptance check 1: an empty feed says so, after continuing as a guest", a
 });
 
 test("acceptance check 2: the pinned post comes first", async () => {
-  const { standIn, admin } = await bandOffice();
+  const { standIn, admin } = await startOffice();
   await admin.publish({ title: "A", pinned: true });
   await admin.publish({ title: "B" });
   await openApp({ as: await standIn.join() });
@@ -39,7 +35,7 @@ test.each([
   ["member", ["Open house"]],
   ["staff", ["Payroll", "Open house"]],
 ])("acceptance check 3: what a %s sees of a Staff post", async (role, expected) => {
-  const { standIn, admin } = await bandOffice();
+  const { standIn, admin } = await startOffice();
   await admin.publish({ title: "Open house" });
   await admin.publish({ title: "Payroll", audienceGroupIds: [BUILT_IN_GROUPS.staff] });
   await openApp({ as: await standIn.join({ role }) });
@@ -47,7 +43,7 @@ test.each([
 });
 
 test("acceptance check 4: the Events chip lists only events", async () => {
-  const { admin } = await bandOffice();
+  const { admin } = await startOffice();
   await admin.publish({ title: "Feast", category: "event", eventStart: nextWeek });
   await admin.publish({ title: "Nurse", category: "job" });
   await openApp({ as: "guest" });
@@ -57,7 +53,7 @@ test("acceptance check 4: the Events chip lists only events", async () => {
 });
 
 test("acceptance check 5: a like is kept in Favourites until it is taken back", async () => {
-  const { standIn, admin } = await bandOffice();
+  const { standIn, admin } = await startOffice();
   await admin.publish({ title: "Feast" });
   await openApp({ as: await standIn.join() });
   await press("Like: Feast");
@@ -68,7 +64,7 @@ test("acceptance check 5: a like is kept in Favourites until it is taken back", 
 });
 
 test("a guest signs in and the like completes", async () => {
-  const { standIn, admin } = await bandOffice();
+  const { standIn, admin } = await startOffice();
   const post = await admin.publish({ title: "Feast" });
   const member = await standIn.join();
   await openApp({ as: "guest" });
@@ -82,7 +78,7 @@ test("a guest signs in and the like completes", async () => {
 test.each([403, 422])(
   "a feed refused with %s offers a retry, and never says it is empty",
   async (kind) => {
-    const { standIn, admin } = await bandOffice();
+    const { standIn, admin } = await startOffice();
     await admin.publish({ title: "Feast" });
     await standIn.fail({ kind, path: "/feed" });
     await openApp({ as: "guest" });

@@ -2,12 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act } from "@testing-library/react-native";
 import { beginSession, signOut } from "../src/store/account";
 import {
+  findButton,
   goTo,
   openApp,
   pause,
   press,
   reopenApp,
   screen,
+  sees,
   setSignal,
   startStandIn,
   type,
@@ -15,9 +17,6 @@ import {
 } from "./support/app";
 import { PDF, willPickFile } from "./support/files";
 
-const sees = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
-const seesCard = async (name) =>
-  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 const allStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
@@ -133,7 +132,7 @@ test("acceptance check 12: a new ticket is open, and answered after the agent's 
   await type("Subject", "No sound");
   await type("Message", "Since Monday");
   await press("Send ticket");
-  await seesCard(/^No sound, Open/);
+  await findButton(/^No sound, Open/);
 
   const [{ id }] = (await agent.get("/admin/tickets")).items;
   await agent.post(`/tickets/${id}/messages`, { text: "Check the volume" });

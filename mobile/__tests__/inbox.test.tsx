@@ -6,13 +6,14 @@ import { navigator } from "../src/navigations/routes";
 import { signOut } from "../src/store/account";
 import { useSession } from "../src/store/session";
 import {
+  findButton,
   openApp,
   openTab,
   pause,
   press,
   reopenApp,
   screen,
-  startStandIn,
+  startOffice,
   waitFor,
 } from "./support/app";
 
@@ -20,8 +21,7 @@ let standIn, admin, member;
 
 beforeEach(async () => {
   phone.reset();
-  standIn = await startStandIn();
-  admin = await standIn.join({ role: "admin" });
+  ({ standIn, admin } = await startOffice());
   member = await standIn.join();
 });
 
@@ -88,7 +88,7 @@ test("an alert that ended before the first sync shows as ended, and never says t
   await openSynced();
   expect(titles()).toEqual(["1 new item in your Inbox"]);
   await openTab("Inbox");
-  await screen.findByRole("button", { name: /Evacuation order, Unread, Ended/ });
+  await findButton(/Evacuation order, Unread, Ended/);
   expect(screen.queryByText(/Leave now/)).toBeNull();
 });
 

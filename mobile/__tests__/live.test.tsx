@@ -2,18 +2,16 @@ import { act } from "@testing-library/react-native";
 import { BUILT_IN_GROUPS, SECOND } from "@tribal-news/contract";
 import { serverCache } from "../src/api/serverCache";
 import { useSession } from "../src/store/session";
-import { openApp, pause, press, screen, startStandIn, waitFor } from "./support/app";
+import { findButton, openApp, pause, press, screen, startOffice, waitFor } from "./support/app";
 
 let standIn, admin, member;
 
 beforeEach(async () => {
-  standIn = await startStandIn();
-  admin = await standIn.join({ role: "admin" });
+  ({ standIn, admin } = await startOffice());
   member = await standIn.join();
   await admin.publish({ title: "Hall reopens" });
 });
 
-const band = (name) => screen.findByRole("button", { name });
 const advise = (title, fields) =>
   admin.publish({
     title,
@@ -69,7 +67,7 @@ test("a stream refused for an old token is opened with a new one, and nobody is 
     "GET /live",
   ]);
   await advise("Boil water");
-  await band("Advisory: Boil water");
+  await findButton("Advisory: Boil water");
   expect(useSession.getState().session.user.id).toBe(member.user.id);
 });
 
@@ -80,9 +78,9 @@ test("alerts follow a change of groups with no restart", async () => {
   await openFeed();
   expect(screen.queryByText(/Hatchery/)).toBeNull();
   await regroup(audienceGroupIds);
-  await band("Advisory: Hatchery shut");
+  await findButton("Advisory: Hatchery shut");
   await advise("Dock shut", { audienceGroupIds });
-  await band("Advisory: Dock shut");
+  await findButton("Advisory: Dock shut");
   await regroup([]);
   await waitFor(() => expect(screen.queryAllByText(/ shut/).length).toBe(0));
 });
@@ -92,5 +90,5 @@ test("an alert that the feed hears of first reaches the strip", async () => {
   await openFeed();
   await advise("Boil water");
   await act(() => serverCache.invalidateQueries({ queryKey: ["feed"] }));
-  await band("Advisory: Boil water");
+  await findButton("Advisory: Boil water");
 });

@@ -6,13 +6,13 @@ import {
   PASSWORD,
   press,
   screen,
+  sees,
   setSignal,
   startStandIn,
   type,
   waitFor,
 } from "./support/app";
 
-const sees = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
 const topic = (name) => screen.getByRole("switch", { name });
 
 async function openMe() {

@@ -1,6 +1,14 @@
-import { goTo, openApp, press, screen, startStandIn, type, waitFor } from "./support/app";
-
-const sees = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
+import {
+  findButton,
+  goTo,
+  openApp,
+  press,
+  screen,
+  sees,
+  startStandIn,
+  type,
+  waitFor,
+} from "./support/app";
 
 async function openConsole(role = "admin") {
   const standIn = await startStandIn();
@@ -27,7 +35,7 @@ test("an administrator is told that no mail is sent, and gives a role with its g
   await press("Staff", "radio");
   expect(screen.getByRole("checkbox", { name: "Staff" })).toBeChecked();
   await press("Save");
-  await screen.findByRole("button", { name: /^Mélanie Sample, Band Members, Staff/ });
+  await findButton(/^Mélanie Sample, Band Members, Staff/);
   expect((await person.get("/me")).role).toBe("staff");
 });
 

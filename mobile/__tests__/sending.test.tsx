@@ -1,6 +1,7 @@
 import { DAY } from "@tribal-news/contract";
 import { setStringAsync } from "expo-clipboard";
 import {
+  findButton,
   goTo,
   openApp,
   press,
@@ -8,18 +9,18 @@ import {
   reopenApp,
   screen,
   setSignal,
-  startStandIn,
+  startOffice,
+  takeover,
   type,
   waitFor,
 } from "./support/app";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
-const sees = async (words) => expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+const seesAny = async (words) => expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
 
 async function openConsole(prepare = async () => {}) {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const prepared = await prepare(admin, standIn);
   await openApp({ as: admin });
   await goTo("Console");
@@ -46,7 +47,6 @@ async function manageWarning(title = "Wildfire") {
 
 const LOST_REPLY = { kind: "lostReply", method: "POST", path: "/admin/posts", times: 1 };
 const NO_RECEIPTS = { kind: 500, path: "/admin/receipts" };
-const takeover = () => screen.queryByRole("button", { name: "I have read this" });
 
 async function sendWithLostReply() {
   const office = await openConsole();
@@ -56,7 +56,7 @@ async function sendWithLostReply() {
   await press("Review and send");
   await office.standIn.fail(LOST_REPLY, NO_RECEIPTS);
   await pressWhenReady("Send alert now");
-  await sees(/^Not sent: the server has not confirmed/);
+  await seesAny(/^Not sent: the server has not confirmed/);
   return office;
 }
 
@@ -70,16 +70,16 @@ test("an alert goes from the console to everyone in four taps, and can be copied
   const { sent } = await openConsole();
   await press("Send an alert");
   await press(/^Boil water advisory/);
-  await sees(/every 15 minutes at best/);
+  await seesAny(/every 15 minutes at best/);
   await press("Review and send");
   expect(await sent()).toEqual([]);
   await pressWhenReady("Send alert now");
-  await sees("Addressed to 1 account");
+  await seesAny("Addressed to 1 account");
   expect(await sent()).toMatchObject([{ audienceGroupIds: [], alert: { severity: "advisory" } }]);
   await press("Copy text");
   expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^ADVISORY: Boil water/));
   await goTo("AlertEditor");
-  await sees("What is happening?");
+  await seesAny("What is happening?");
 });
 
 test("a narrower audience says who is left out, and no group never means everyone", async () => {
@@ -88,9 +88,9 @@ test("a narrower audience says who is left out, and no group never means everyon
   await press(/^Power outage/);
   await press("Chosen groups", "radio");
   await press("Review and send");
-  await sees("Choose who will see this.");
+  await seesAny("Choose who will see this.");
   await press("Staff", "checkbox");
-  await sees(/Goes only to Staff\. It reaches .* Left out: 1 account and all guests/);
+  await seesAny(/Goes only to Staff\. It reaches .* Left out: 1 account and all guests/);
 });
 
 test("a retry after a lost reply and a restart sends nothing twice", async () => {
@@ -98,7 +98,7 @@ test("a retry after a lost reply and a restart sends nothing twice", async () =>
   await returnToEditor();
   await press("Review and send");
   await pressWhenReady("Send alert now");
-  await sees("Manage alert");
+  await seesAny("Manage alert");
   expect(await sent()).toHaveLength(1);
 });
 
@@ -110,7 +110,7 @@ test("a retry days after a lost reply does not pass for a new alert", async () =
   const later = jest.spyOn(Date, "now").mockImplementation(() => now() + 3 * DAY);
   try {
     await pressWhenReady("Send alert now");
-    await sees(/^This alert went out/);
+    await seesAny(/^This alert went out/);
   } finally {
     later.mockRestore();
   }
@@ -122,10 +122,10 @@ test("an alert reworded after a lost reply goes out again only when asked", asyn
   await type("Title", "Bridge closed");
   await press("Review and send");
   await pressWhenReady("Send alert now");
-  await sees(/An earlier version of this did go out/);
+  await seesAny(/An earlier version of this did go out/);
   expect(await sent()).toHaveLength(1);
   await pressWhenReady("Send this as well");
-  await sees("Manage alert");
+  await seesAny("Manage alert");
   expect(await sent()).toHaveLength(2);
 });
 
@@ -136,11 +136,11 @@ test("a change of severity asks what to do again", async () => {
   await type("What to do", "Be ready. ");
   await press(/^Advisory/, "radio");
   await press("Review and send");
-  await sees("Say what people should do.");
+  await seesAny("Say what people should do.");
   await type("What to do", "Keep windows shut.");
   await press("Review and send");
   await pressWhenReady("Send update now");
-  await sees("Update sent");
+  await seesAny("Update sent");
   expect((await sent())[0].alert).toMatchObject({
     severity: "advisory",
     instructions: "Keep windows shut.",
@@ -155,7 +155,7 @@ test.each([
   const { sent } = await manageWarning();
   await press(open);
   await pressWhenReady(send);
-  await sees(/^Ended today/);
+  await seesAny(/^Ended today/);
   expect((await sent())[0].alert.ending).toBe(ending);
   expect(screen.queryByRole("button", { name: "Send an update" })).toBeNull();
 });
@@ -169,17 +169,17 @@ test("a notice for one person needs that person, and reaches no one else", async
   await type("Title", "Your card is ready");
   await press("One person", "radio");
   await press("Review and send");
-  await sees("Choose the person.");
+  await seesAny("Choose the person.");
   await press(/^Choose a person/);
   await press(/^Wren Sampleton/);
   await reopenApp();
   await goTo("Console");
   await press("Send a notice");
-  await sees("Wren Sampleton");
+  await seesAny("Wren Sampleton");
   await press("Review and send");
-  await sees(`Goes only to Wren Sampleton (${wren.user.email}).`);
+  await seesAny(`Goes only to Wren Sampleton (${wren.user.email}).`);
   await pressWhenReady("Send notice now");
-  await sees("Notice sent");
+  await seesAny("Notice sent");
   expect((await wren.get("/notifications")).items).toMatchObject([{ title: "Your card is ready" }]);
   expect((await other.get("/notifications")).items).toEqual([]);
 });
@@ -194,18 +194,18 @@ test("starting again drops the old words, and an evacuation order goes as an eme
   await press(/^Evacuation order/);
   await press("Review and send");
   await pressWhenReady("Send alert now");
-  await sees("Manage alert");
+  await seesAny("Manage alert");
   expect(await sent()).toMatchObject([{ alert: { severity: "emergency", area: null } }]);
 
   await goTo("Tabs");
-  await screen.findByRole("button", { name: /^Emergency: Evacuation order/ });
+  await findButton(/^Emergency: Evacuation order/);
   expect(takeover()).toBeNull();
 });
 
 test("once the server confirms an alert whose reply was lost, it shows as sent", async () => {
   const { standIn, sent } = await sendWithLostReply();
   await standIn.recover();
-  await sees("Manage alert");
+  await seesAny("Manage alert");
   expect(await sent()).toHaveLength(1);
 });
 
@@ -214,8 +214,8 @@ test("a draft that did go out is not in the way of the next alert", async () => 
   await reopenApp();
   await standIn.recover();
   await goTo("AlertEditor");
-  await sees("What you last tried to send did go out.");
-  await sees("What is happening?");
+  await seesAny("What you last tried to send did go out.");
+  await seesAny("What is happening?");
   expect(await sent()).toHaveLength(1);
 });
 
@@ -226,14 +226,14 @@ test("an alert that never reached the server does not go out when the signal ret
   await press("Review and send");
   await setSignal(standIn, false);
   await pressWhenReady("Send alert now");
-  await sees(/^Not sent: the server has not confirmed/);
+  await seesAny(/^Not sent: the server has not confirmed/);
   await setSignal(standIn, true);
   const receipts = async () => (await standIn.calls()).filter((call) => /receipts/.test(call));
   const { length } = await receipts();
   await waitFor(async () => expect((await receipts()).length).toBeGreaterThan(length));
   expect(await sent()).toEqual([]);
   await press("Try again");
-  await sees("Manage alert");
+  await seesAny("Manage alert");
 });
 
 test("a road closure needs its road, and a missing person a name", async () => {
@@ -259,7 +259,7 @@ test("an order leads to the evacuation alert in effect, which is raised and neve
   await press("Raise to an evacuation order");
   await press("Review and send");
   await pressWhenReady("Send update now");
-  await sees("Update sent");
+  await seesAny("Update sent");
   expect(await sent()).toMatchObject([
     {
       title: "Evacuation order: Lake Road",
@@ -272,7 +272,7 @@ test("an order leads to the evacuation alert in effect, which is raised and neve
   await screen.findByDisplayValue("Evacuation alert: Lake Road");
   await press("Close");
   await goTo("Tabs");
-  await screen.findByRole("button", { name: /^Emergency: Evacuation order/ });
+  await findButton(/^Emergency: Evacuation order/);
   expect(takeover()).toBeNull();
 });
 
@@ -286,6 +286,6 @@ test("an update is written with no signal, and sent by hand when there is one", 
   await press("Review and send");
   await setSignal(standIn, true);
   await pressWhenReady("Send update now");
-  await sees("Update sent");
+  await seesAny("Update sent");
   expect((await sent())[0].alert.updates).toMatchObject([{ text: "The wind has dropped." }]);
 });

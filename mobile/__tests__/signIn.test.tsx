@@ -6,14 +6,13 @@ import {
   PASSWORD,
   press,
   reopenApp,
-  screen,
+  sees,
   startStandIn,
   type,
   waitFor,
 } from "./support/app";
 
 const email = "ada@example.org";
-const sees = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
 const mailedCode = (standIn) =>
   waitFor(async () => /\d{6}/.exec((await standIn.mail()).at(-1).subject)[0]);
 const isSignedIn = () => waitFor(() => expect(currentUser()?.email).toBe(email));

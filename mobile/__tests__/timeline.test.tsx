@@ -1,8 +1,7 @@
-import { goTo, openApp, press, screen, startStandIn } from "./support/app";
+import { goTo, openApp, press, screen, startOffice } from "./support/app";
 
 test("a long-running advisory shows its latest updates first, and the earlier ones on request", async () => {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { admin } = await startOffice();
   const alert = { severity: "advisory", instructions: "Boil tap water." };
   const { id } = await admin.publish({ kind: "alert", alert });
   for (let week = 1; week <= 9; week++)

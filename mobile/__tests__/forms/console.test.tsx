@@ -1,4 +1,4 @@
-import { goTo, openApp, press, screen, type, waitFor } from "../support/app";
+import { findButton, goTo, openApp, press, screen, type, waitFor } from "../support/app";
 import { officeWith } from "./office";
 
 async function addQuestion(label, more) {
@@ -6,7 +6,7 @@ async function addQuestion(label, more) {
   await type("Question", label);
   await more?.();
   await press("Done");
-  await screen.findByRole("button", { name: `Edit ${label}` });
+  await findButton(`Edit ${label}`);
 }
 
 test("an administrator adds, edits, moves and removes questions, and must choose an audience", async () => {
@@ -35,7 +35,7 @@ test("an administrator adds, edits, moves and removes questions, and must choose
   await press("Anyone with an account", "radio");
   await press("Save form");
 
-  await screen.findByRole("button", { name: /^Feast, Open/ });
+  await findButton(/^Feast, Open/);
   expect((await admin.get("/admin/forms")).items[0]).toMatchObject({
     audienceGroupIds: [],
     fields: [

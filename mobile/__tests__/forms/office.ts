@@ -1,12 +1,11 @@
-import { goTo, openApp, screen, startStandIn } from "../support/app";
+import { goTo, openApp, screen, startOffice } from "../support/app";
 
 export const NAME = { key: "name", label: "Your name", type: "text", required: true };
 export const SIZE = { key: "size", label: "Size", type: "choice", options: ["M", "XL"] };
 
 /** A community with one form. `fill` opens the app as its member, on that form. */
 export async function officeWith(changes = {}) {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const member = await standIn.join({ name: "Wren Sampleton" });
   const { id } = await admin.addForm({ fields: [NAME, SIZE], ...changes });
   const path = `/forms/${id}`;

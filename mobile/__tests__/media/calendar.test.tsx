@@ -2,7 +2,7 @@ import { phone } from "expo-calendar";
 import { Linking, Platform } from "react-native";
 import { Button } from "../../src/components/Button";
 import { addToCalendar } from "../../src/utils/addToCalendar";
-import { goTo, openApp, press, screen, startStandIn } from "../support/app";
+import { goTo, openApp, press, screen, startOffice } from "../support/app";
 import { mount } from "./support";
 
 const FEAST = {
@@ -30,7 +30,7 @@ async function add(post, toast = "Added to your calendar") {
   await screen.findByText(toast);
 }
 
-const administrator = async () => (await startStandIn()).join({ role: "admin" });
+const administrator = async () => (await startOffice()).admin;
 
 test("acceptance check 10: an event lands in the calendar with matching times", async () => {
   const post = await (

@@ -11,7 +11,7 @@ import { serverCache } from "../../src/api/serverCache";
 import { DocumentPanel } from "../../src/components/DocumentPanel";
 import { PhotoGallery } from "../../src/components/PhotoGallery";
 import { signOut } from "../../src/store/account";
-import { press, screen, setSignal, startStandIn, waitFor } from "../support/app";
+import { findButton, press, screen, setSignal, startOffice, waitFor } from "../support/app";
 import { JPEG, PDF } from "../support/files";
 import { filesOnPhone, mount } from "./support";
 
@@ -19,8 +19,7 @@ const NAME = "Tk’emlúps ᐊᐱᐦ.pdf";
 const FAILED = "Download failed, retry";
 
 async function staffDocument(bytes = PDF, name = NAME) {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const reader = await standIn.join({ groupIds: [BUILT_IN_GROUPS.staff] });
   const file = await admin.upload(bytes, name);
   const post = await admin.publish({
@@ -35,7 +34,7 @@ async function staffDocument(bytes = PDF, name = NAME) {
 
 async function download() {
   await press("Download");
-  await screen.findByRole("button", { name: "Print" });
+  await findButton("Print");
 }
 
 /** Points the app at a server that sends the first 20 bytes of a file and then nothing. */
@@ -148,8 +147,7 @@ test("a download that stalls can be cancelled, fails after 15 s if it is not, an
 });
 
 test("a restricted photo is fetched with the token, seen again offline, and goes at sign-out", async () => {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const { key } = await admin.upload(JPEG, "a.jpg");
   const { images } = await admin.publish({
     imageKeys: [key],

@@ -3,7 +3,7 @@ import { held, saved } from "expo-image-manipulator";
 import { useState } from "react";
 import { FileField } from "../../src/components/FileField";
 import { PhotosField } from "../../src/components/PhotosField";
-import { press, screen, startStandIn, type, waitFor } from "../support/app";
+import { findButton, press, screen, startStandIn, type, waitFor } from "../support/app";
 import { PDF, willPickFile, willPickPhotos } from "../support/files";
 import { filesOnPhone, mount } from "./support";
 
@@ -79,7 +79,7 @@ test("an upload can be cancelled", async () => {
   willPickFile();
   await press("Choose a file: Proof");
   await press("Cancel: Sending");
-  await screen.findByRole("button", { name: "Choose a file: Proof" });
+  await findButton("Choose a file: Proof");
   expect([value(), screen.queryByRole("alert")]).toEqual([undefined, null]);
 });
 

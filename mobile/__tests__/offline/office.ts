@@ -3,12 +3,11 @@ import { act } from "@testing-library/react-native";
 import { MINUTE } from "@tribal-news/contract";
 import { itemsOf } from "../../src/api/paged";
 import { serverCache } from "../../src/api/serverCache";
-import { openApp, startStandIn, waitFor } from "../support/app";
+import { openApp, startOffice, waitFor } from "../support/app";
 
 /** A community with these posts, oldest first and a minute apart, and a staff member. */
 export async function officeWith(...posts) {
-  const standIn = await startStandIn();
-  const admin = await standIn.join({ role: "admin" });
+  const { standIn, admin } = await startOffice();
   const reader = await standIn.join({ role: "staff" });
   const published = [];
   const start = Date.now() - (posts.length + 1) * MINUTE;

@@ -3,7 +3,16 @@ import fc from "fast-check";
 import { beginSession, expireSession } from "../../src/store/account";
 import { setOffline } from "../../src/store/connection";
 import { queueErrand, useOutbox } from "../../src/store/outbox";
-import { goTo, press, reopenApp, screen, setSignal, type, waitFor } from "../support/app";
+import {
+  findButton,
+  goTo,
+  press,
+  reopenApp,
+  screen,
+  setSignal,
+  type,
+  waitFor,
+} from "../support/app";
 import { readerOf } from "./office";
 
 const errands = () => useOutbox.getState().errands;
@@ -98,7 +107,7 @@ test.each([403, 422])(
       /^A change to your Favourites was not saved\. (Your account|The server)/,
     );
     await emptied();
-    await screen.findByRole("button", { name: "Like: One" });
+    await findButton("Like: One");
     expect(await likesOf(reader)).toEqual([published[1].id]);
   },
 );

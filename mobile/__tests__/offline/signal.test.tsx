@@ -1,6 +1,7 @@
 import { BUILT_IN_GROUPS, DAY } from "@tribal-news/contract";
 import { http } from "../../src/api/http";
 import {
+  findButton,
   openApp,
   openTab,
   press,
@@ -62,7 +63,7 @@ test("a refused refresh returns to Sign-in and clears the cache", async () => {
   });
   await standIn.fail({ kind: 401, path: "/me" }, { kind: 401, path: "/auth/refresh" });
   await expect(http.get("/me")).rejects.toThrow();
-  expect(await screen.findByRole("button", { name: "Continue as guest" })).toBeOnTheScreen();
+  expect(await findButton("Continue as guest")).toBeOnTheScreen();
   expect(onPhone()).not.toContain("Payroll");
 });
 
@@ -82,7 +83,7 @@ test("a public alert outlasts a sign-out with no signal, and a Staff one does no
   await openTab("Me");
   await press("Sign out");
   await press("Yes, sign out");
-  await screen.findByRole("button", { name: "Continue as guest" });
+  await findButton("Continue as guest");
   await reopenApp();
   await screen.findByLabelText(/^Warning: Smoke/);
   expect(onPhone()).not.toContain("Office shut");
@@ -111,7 +112,7 @@ test("a year later, with no signal, the alert, every chip, Favourites and the In
     await openTab("Favourites");
     await screen.findByRole("link", { name: /^Feast/ });
     await openTab("Inbox");
-    await screen.findByRole("button", { name: /^Nurse wanted/ });
+    await findButton(/^Nurse wanted/);
   } finally {
     later.mockRestore();
   }

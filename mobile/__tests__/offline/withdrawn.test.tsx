@@ -5,7 +5,7 @@ import { feedQuery } from "../../src/api/feed";
 import { favouritesQuery } from "../../src/api/likes";
 import { inboxQuery } from "../../src/api/notifications";
 import { navigator } from "../../src/navigations/routes";
-import { goTo, openApp, press, screen, type, waitFor } from "../support/app";
+import { findButton, goTo, openApp, press, screen, type, waitFor } from "../support/app";
 import { JPEG, PDF } from "../support/files";
 import { inMemory, numbered, officeWith, onPhone, scrollToEnd, stocked } from "./office";
 
@@ -39,7 +39,7 @@ async function everywhere(newer) {
   await type("Search posts", "clerk");
   await press(/^Payroll clerk/, "link");
   await press("Download");
-  await screen.findByRole("button", { name: "Print" });
+  await findButton("Print");
   await waitFor(() => expect(filesOnPhone()).toContain(photo.key));
   await goBack();
   await press("Close search");

@@ -6,7 +6,7 @@ import "../../index";
 import { notifier } from "../../src/device/notifier";
 import { writeVault } from "../../src/device/vault";
 import { useSession } from "../../src/store/session";
-import { startStandIn } from "../support/standIn";
+import { startOffice } from "../support/standIn";
 
 // No test here mounts a screen: the phone loads the bundle, and runs the task and nothing else.
 const [SUCCESS, FAILED] = [1, 2];
@@ -16,8 +16,7 @@ let standIn, admin;
 beforeEach(async () => {
   phone.reset();
   useSession.setState({ session: null });
-  standIn = await startStandIn();
-  admin = await standIn.join({ role: "admin" });
+  ({ standIn, admin } = await startOffice());
   await notifier.prepare();
   await notifier.scheduleBackgroundCheck();
 });

@@ -1,5 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
-import { startStandIn } from "../support/standIn";
+import { startOffice } from "../support/standIn";
 
 /** Swaps Node's globals for the fewer and plainer ones that React Native gives a phone. */
 function takePhoneGlobals() {
@@ -15,7 +15,7 @@ function takePhoneGlobals() {
 }
 
 test("a live event arrives through React Native's own events, which have no MessageEvent", async () => {
-  const admin = await (await startStandIn()).join({ role: "admin" });
+  const { admin } = await startOffice();
   takePhoneGlobals();
   const heard = [];
   const stream = require("../../src/api/live").openLiveStream(({ type }) => heard.push(type));

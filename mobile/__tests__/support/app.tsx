@@ -6,7 +6,7 @@ import { navigator } from "../../src/navigations/routes";
 import { continueAsGuest } from "../../src/store/account";
 
 export { screen, waitFor, within } from "@testing-library/react-native";
-export { PASSWORD, startStandIn } from "./standIn";
+export { PASSWORD, startOffice, startStandIn } from "./standIn";
 
 /** Mounts the whole app: signed in `as` one of the stand-in's clients, as "guest", or as it was left. */
 export async function openApp({ as } = {}) {
@@ -27,6 +27,13 @@ export async function reopenApp() {
 }
 
 export const goTo = (name, params) => act(async () => navigator.navigate(name, params));
+
+export const sees = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
+
+export const findButton = (name) => screen.findByRole("button", { name });
+
+/** The button that dismisses an emergency, or null while none covers the screen. */
+export const takeover = () => screen.queryByRole("button", { name: "I have read this" });
 
 export async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });

@@ -26,4 +26,10 @@ export async function startStandIn() {
   };
 }
 
+/** The same, with an administrator. */
+export async function startOffice() {
+  const standIn = await startStandIn();
+  return { standIn, admin: await standIn.join({ role: "admin" }) };
+}
+
 export const closeStandIns = () => Promise.all(started.splice(0).map((close) => close()));
