@@ -1,12 +1,10 @@
 import { setupLink } from "../server/src/accounts/setup";
-import { button, expect, field, openApp, openTab, PASSWORD, test, text } from "./support";
+import { button, choice, expect, field, openApp, openTab, PASSWORD, test, text } from "./support";
 
 async function mailedCode(community, count) {
   await expect.poll(async () => (await community.mail()).length).toBe(count);
   return /\d{6}/.exec((await community.mail()).at(-1).subject)[0];
 }
-
-const choice = (page, role, name) => page.getByRole(role, { name, exact: true });
 
 test("the first run names the Nation, and its administrator sorts people into groups", async ({
   page,

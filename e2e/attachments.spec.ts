@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { jpeg, pdf, plainPicture } from "../server/test/media/files";
-import { button, chooseFile, expect, openApp, openTab, test, text } from "./support";
+import { button, chooseFile, expect, openApp, signOut, test, text } from "./support";
 
 const asPdf = (name, buffer = pdf()) => ({ name, mimeType: "application/pdf", buffer });
 
@@ -62,10 +62,7 @@ test("the Nation's logo heads the app for guests too, and keeps its clear ground
   await button(page, "Save").click();
   await expect(text(page, "Saved")).toBeVisible();
   await button(page, "Back").click();
-  await openTab(page, "Me");
-  await button(page, "Sign out").click();
-  await button(page, "Yes, sign out").click();
-  await expect(button(page, "Continue as guest")).toBeVisible();
+  await signOut(page);
 
   const shown = page.getByRole("banner").locator("img");
   await expect(shown).toHaveJSProperty("naturalWidth", 160);

@@ -1,5 +1,16 @@
 import { pdf, plainPicture } from "../server/test/media/files";
-import { button, checkScreen, enlargeText, expect, field, openApp, test, text } from "./support";
+import {
+  button,
+  checkScreen,
+  choice,
+  chooseFile,
+  enlargeText,
+  expect,
+  field,
+  openApp,
+  test,
+  text,
+} from "./support";
 
 test("an administrator publishes a Staff post, which staff see and a guest does not", async ({
   page,
@@ -16,18 +27,18 @@ test("an administrator publishes a Staff post, which staff see and a guest does 
 
   await button(page, /^Time zone/).click();
   await page.getByRole("dialog").getByRole("textbox").fill("Regina");
-  await page.getByRole("radio", { name: /^Regina/ }).click();
+  await choice(page, "radio", /^Regina/).click();
   await button(page, "Use this time zone").click();
 
   await field(page, "Title").fill("Staff retreat");
   await field(page, "Text").fill("Bring **boots**.");
-  await page.getByRole("radio", { name: "Event", exact: true }).click();
+  await choice(page, "radio", "Event").click();
   await field(page, "Starts: date").fill("2031-07-01");
   await field(page, "Starts: time").fill("09:00");
   await field(page, "Ends: time").fill("16:30");
   await checkScreen(page, "post-editor");
-  await page.getByRole("radio", { name: "Chosen groups" }).click();
-  await page.getByRole("checkbox", { name: "Staff" }).click();
+  await choice(page, "radio", "Chosen groups").click();
+  await choice(page, "checkbox", "Staff").click();
   await button(page, "Preview").click();
   await expect(page.getByRole("dialog").getByText("Bring boots.")).toBeVisible();
   await button(page, "Close").click();
@@ -58,11 +69,11 @@ test("an all-day event is scheduled in the Nation's time, and reopens as it was 
   await enlargeText(page);
   await openApp(page, community, { as: admin, path: "console/post" });
   await field(page, "Title").fill("Gathering");
-  await page.getByRole("radio", { name: "Event", exact: true }).click();
-  await page.getByRole("checkbox", { name: "All day" }).click();
+  await choice(page, "radio", "Event").click();
+  await choice(page, "checkbox", "All day").click();
   await field(page, "First day").fill("2031-07-01");
   await field(page, "Last day").fill("2031-07-03");
-  await page.getByRole("radio", { name: "Everyone" }).click();
+  await choice(page, "radio", "Everyone").click();
   await field(page, "Publish at: date").fill("2031-06-01");
   await button(page, "Publish").click();
   await expect(text(page, "Choose a time too.")).toBeVisible();
@@ -81,33 +92,26 @@ test("a job goes out with its closing day, a described photo and its posting", a
   page,
   community,
 }) => {
-  async function attach(control, file) {
-    const [chooser] = await Promise.all([
-      page.waitForEvent("filechooser"),
-      button(page, control).click(),
-    ]);
-    await chooser.setFiles(file);
-  }
   await openApp(page, community, {
     as: await community.join({ role: "admin" }),
     path: "console/post",
   });
   await field(page, "Title").fill("Nurse");
-  await page.getByRole("radio", { name: "Job", exact: true }).click();
+  await choice(page, "radio", "Job").click();
   await field(page, "Closing day").fill("2031-07-31");
-  await attach(/^Add photos/, {
+  await chooseFile(page, button(page, /^Add photos/), {
     name: "clinic.jpg",
     mimeType: "image/jpeg",
     buffer: await plainPicture(900, 600).jpeg().toBuffer(),
   });
   await page.getByLabel(/^Describe/).fill("The clinic");
-  await attach(/^Choose a file/, {
+  await chooseFile(page, button(page, /^Choose a file/), {
     name: "Posting.pdf",
     mimeType: "application/pdf",
     buffer: pdf(3000),
   });
   await expect(text(page, "Posting.pdf")).toBeVisible();
-  await page.getByRole("radio", { name: "Everyone" }).click();
+  await choice(page, "radio", "Everyone").click();
   await button(page, "Publish").click();
   await button(page, "Publish now").click();
   await expect

@@ -1,4 +1,4 @@
-import { button, expect, field, openApp, PASSWORD, test, text } from "./support";
+import { button, choice, expect, field, openApp, PASSWORD, test, text } from "./support";
 
 const MOST_TAB_STOPS = 40;
 const FIELDS = [
@@ -66,10 +66,10 @@ test("a member signs in, reads, and fills in and signs a form with no mouse", as
   await expect(field(page, "Your name")).toHaveAccessibleDescription("This is required.");
   await keyboard.type("Wren");
   await activate(page, button(page, "Submit"));
-  await expect(page.getByRole("radio", { name: "S", exact: true })).toBeFocused();
+  await expect(choice(page, "radio", "S")).toBeFocused();
   await keyboard.press("ArrowDown");
-  await expect(page.getByRole("radio", { name: "M", exact: true })).toBeChecked();
-  await tabTo(page, page.getByRole("checkbox", { name: "I agree" }));
+  await expect(choice(page, "radio", "M")).toBeChecked();
+  await tabTo(page, choice(page, "checkbox", "I agree"));
   await keyboard.press("Space");
 
   await activate(page, button(page, "Submit"));

@@ -1,18 +1,18 @@
 import { BUILT_IN_GROUPS } from "@tribal-news/contract";
 import { SMTPServer } from "smtp-server";
 import { plainPicture } from "../server/test/media/files";
-import { startCommunity } from "../server/test/support/community";
 import {
   button,
   checkScreen,
+  choice,
   chooseFile,
   enlargeText,
   expect,
   field,
   openApp,
+  serveApp,
   test,
   text,
-  WEB_DIR,
 } from "./support";
 
 const UNKNOWN_ADDRESS = "moved-away@example.org";
@@ -32,8 +32,7 @@ const testWithMail = test.extend({
     await new Promise((resolve) => mail.listen(0, "127.0.0.1", resolve));
     const SMTP_URL = `smtp://127.0.0.1:${mail.server.address().port}`;
     const env = { SMTP_URL, MAIL_FROM: "office@example.org" };
-    const community = await startCommunity({ webDir: WEB_DIR, env });
-    community.app.jobs.start();
+    const community = await serveApp({ env });
     await use(community);
     await community.close();
     await new Promise((resolve) => mail.close(resolve));
@@ -133,8 +132,8 @@ test("at 200% text, an alert takes an expiry, a map and an audience, and is with
   await button(page, /^Road closure/).click();
   await field(page, "Closed road").fill("Lake Road at the bridge");
   await checkScreen(page, "large-editor");
-  await page.getByRole("radio", { name: "Chosen groups" }).click();
-  await page.getByRole("checkbox", { name: "Staff" }).click();
+  await choice(page, "radio", "Chosen groups").click();
+  await choice(page, "checkbox", "Staff").click();
   await field(page, "Ends by itself (optional): date").fill("2021-07-10");
   await field(page, "Ends by itself (optional): time").fill("18:00");
   const buffer = await plainPicture(900, 600).jpeg().toBuffer();
@@ -188,7 +187,7 @@ test("a notice's confirmation names its one reader", async ({ page, community })
   await openApp(page, community, { as: admin, path: "console/notice" });
   await field(page, "Title").fill("Your card is ready");
   await field(page, "Message").fill("Pick it up at the front desk.");
-  await page.getByRole("radio", { name: "One person" }).click();
+  await choice(page, "radio", "One person").click();
   await button(page, /^Choose a person/).click();
   await button(page, /^Wren Sampleton/).click();
   await checkScreen(page, "notice");

@@ -1,6 +1,6 @@
 import { BUILT_IN_GROUPS } from "@tribal-news/contract";
 import { jpeg } from "../../server/test/media/files";
-import { button, checkScreen, expect, field, openApp, openTab, text } from "../support";
+import { button, checkScreen, expect, field, openApp, openTab, signOut, text } from "../support";
 import { banner, likesOf, readyForNoSignal, setSignal, signIn, storedIn, test } from "./support";
 
 async function staffOffice(community) {
@@ -14,13 +14,6 @@ async function staffOffice(community) {
     audienceGroupIds: [BUILT_IN_GROUPS.staff],
   });
   return { admin, open, staff: await community.join({ role: "staff" }) };
-}
-
-async function signOut(page, confirmation = "Yes, sign out") {
-  await openTab(page, "Me");
-  await button(page, "Sign out").click();
-  await button(page, confirmation).click();
-  await expect(button(page, "Continue as guest")).toBeVisible();
 }
 
 test("after a sign-out the next person finds no Staff post, draft or waiting message, and none is sent", async ({

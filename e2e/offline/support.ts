@@ -1,6 +1,5 @@
 import { addFaultSwitch } from "../../server/test/standIn/faults";
-import { startCommunity } from "../../server/test/support/community";
-import { button, expect, field, PASSWORD, test as base, text, WEB_DIR } from "../support";
+import { button, expect, field, PASSWORD, serveApp, test as base, text, WEB_DIR } from "../support";
 
 /** The service worker runs, and `community.fail` sets the server's faults as the stand-in's does. */
 export const test = base.extend({
@@ -9,8 +8,7 @@ export const test = base.extend({
   async community({ webDir }, use) {
     let faultSwitch;
     const prepare = (app) => (faultSwitch = addFaultSwitch(app));
-    const community = await startCommunity({ webDir, prepare });
-    community.app.jobs.start();
+    const community = await serveApp({ webDir, prepare });
     const fail = (...faults) => {
       faultSwitch.faults = faults;
     };

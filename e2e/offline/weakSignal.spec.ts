@@ -2,6 +2,7 @@ import { jpeg } from "../../server/test/media/files";
 import {
   button,
   checkScreen,
+  choice,
   enlargeText,
   expect,
   field,
@@ -123,8 +124,8 @@ test("an administrator on one bar loses no words, and publishes once", async ({
   await button(page, "Back").click();
   await button(page, "New post").click();
   await field(page, "Title").fill("Fish camp");
-  await page.getByRole("radio", { name: "Chosen groups" }).click();
-  await page.getByRole("checkbox", { name: "Staff" }).click();
+  await choice(page, "radio", "Chosen groups").click();
+  await choice(page, "checkbox", "Staff").click();
   await button(page, "Publish").click();
   await expect(text(page, "Publishing needs a signal")).toBeVisible();
   await checkScreen(page, "offline-publish");

@@ -8,12 +8,17 @@ export { expect };
 
 export const WEB_DIR = resolve(process.env.WEB_DIR ?? "dist/web");
 
+/** The real server, on a new SQLite file, serving the web build and running its jobs. */
+export async function serveApp(options) {
+  const community = await startCommunity({ webDir: WEB_DIR, ...options });
+  community.app.jobs.start();
+  return community;
+}
+
 export const test = base.extend({
-  /** The real server, on a new SQLite file, serving the web build. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async community({}, use) {
-    const community = await startCommunity({ webDir: WEB_DIR });
-    community.app.jobs.start();
+    const community = await serveApp();
     await use(community);
     await community.close();
   },
@@ -43,8 +48,11 @@ export async function enlargeText(page) {
   await devtools.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
 }
 
-export const button = (page, name) =>
-  page.getByRole("button", { name, exact: typeof name === "string" });
+/** A control by its whole name, or by a pattern. */
+export const choice = (page, role, name) =>
+  page.getByRole(role, { name, exact: typeof name === "string" });
+
+export const button = (page, name) => choice(page, "button", name);
 export const field = (page, name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
 /** Screens underneath stay in the page, so only visible text counts. */
@@ -60,4 +68,11 @@ export const openTab = (page, name) =>
 export async function chooseFile(page, control, file) {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), control.click()]);
   await chooser.setFiles(file);
+}
+
+export async function signOut(page) {
+  await openTab(page, "Me");
+  await button(page, "Sign out").click();
+  await button(page, "Yes, sign out").click();
+  await expect(button(page, "Continue as guest")).toBeVisible();
 }

@@ -1,4 +1,4 @@
-import { button, expect, field, text } from "../support";
+import { button, choice, expect, field, text } from "../support";
 
 export const PUBLISHING_STOPS = {
   Console: { path: () => "console", title: "Admin console", shows: "No e-mail is being sent" },
@@ -43,7 +43,7 @@ export const OFFICE_STOPS = {
     async visit({ page, check, sheet }) {
       await sheet(/^Ada/, "access");
       await button(page, "Add several to a group").click();
-      await page.getByRole("checkbox", { name: /^Ada/ }).click();
+      await choice(page, "checkbox", /^Ada/).click();
       await check("choosing");
       await sheet("Add 1", "add");
     },

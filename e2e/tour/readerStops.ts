@@ -1,4 +1,4 @@
-import { button, expect, field, openTab, PASSWORD, text } from "../support";
+import { button, choice, expect, field, openTab, PASSWORD, text } from "../support";
 
 const openPost = (page, { id }) => page.goto(new URL(`/app/posts/${id}`, page.url()).href);
 
@@ -82,7 +82,7 @@ export const PAPERWORK_STOPS = {
       await check("errors");
       await field(page, "Full name").fill("Robin Sample");
       await field(page, "People in your household").fill("4");
-      await page.getByRole("radio", { name: "Two bedrooms" }).click();
+      await choice(page, "radio", "Two bedrooms").click();
       await sheet("Discard draft", "discard");
       await button(page, "Submit").click();
       await expect(field(page, "Signature pad")).toBeVisible();
