@@ -44,13 +44,15 @@ export async function searchShelf(db: Db, query: ShelfQuery, q: string): Promise
   const rare = await findRareWord(db, words.slice(0, WORDS_COUNTED));
   if (rare === undefined) return readShelf(db, query, holdsAll(words));
 
-  // Not a join, which either engine may start from the shelf when it lacks statistics.
+  // Given a join or the whole table, a planner without statistics walks the shelf for each post.
+  // Neither engine looks past a limit, so this one makes both find the entries by their post.
+  const entriesOfHit = sql`select * from "shelfEntries" where "postId" = hit."postId"
+    limit ${sql.lit(Number.MAX_SAFE_INTEGER)}`;
   const { rows } = await sql<Position>`
     with found as materialized (
       select hit."postId" as id, (
-        select entry.at from "shelfEntries" as entry
-        where entry."postId" = hit."postId"
-          and entry."audienceKey" in (${sql.join(postKeys(query.reader))})
+        select entry.at from (${entriesOfHit}) as entry
+        where entry."audienceKey" in (${sql.join(postKeys(query.reader))})
           and ${isShelved(query)} and ${holdsAll(words.filter((word) => word !== rare))}
         limit 1) as at
       from (${postsHolding(rare)}) as hit)
