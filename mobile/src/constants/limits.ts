@@ -8,4 +8,5 @@ export const RECONNECT_INTERVAL = 5 * SECOND;
 export const CACHE_BYTES = 2_500_000;
 export const CACHE_ENTRY_BYTES = 1_000_000;
 export const CACHED_PAGES = 5;
+
 export const KEPT_PHOTOS = 300;
