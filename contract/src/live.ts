@@ -22,4 +22,6 @@ export const HEARTBEAT_INTERVAL = 25 * SECOND;
 export interface LiveEvent {
   type: LiveEventType;
   id: string | null;
+  /** Sent when very many apps are listening: all but alerts should wait a random share of these milliseconds. */
+  spread?: number;
 }

@@ -2,6 +2,7 @@ import { focusManager, QueryObserver } from "@tanstack/react-query";
 import { HEARTBEAT_INTERVAL, MINUTE, SECOND } from "@tribal-news/contract";
 import { fetch } from "expo/fetch";
 import { alertsQuery } from "../src/api/feed";
+import { INBOX_KEY } from "../src/api/notifications";
 import { serverCache } from "../src/api/serverCache";
 import { watchLive } from "../src/context/watchLive";
 
@@ -19,8 +20,8 @@ async function watch(status = 200) {
     const body = new ReadableStream({
       start(stream) {
         connection.end = () => stream.close();
-        connection.say = (type) =>
-          stream.enqueue(Buffer.from(`data: ${JSON.stringify({ type, id: null })}\n\n`));
+        connection.say = (type, spread) =>
+          stream.enqueue(Buffer.from(`data: ${JSON.stringify({ type, id: null, spread })}\n\n`));
       },
     });
     return { url, status, body, headers: { get: () => "text/event-stream" } };
@@ -122,4 +123,20 @@ test("a fetch that fails under a working stream is tried again, and until then i
   fetchAlerts.mockResolvedValue([]);
   await beat(1);
   expect(checkedAt()).toBeGreaterThan(before);
+});
+
+test("in a crowd, alerts are fetched at once and the Inbox waits its turn", async () => {
+  jest.spyOn(Math, "random").mockReturnValue(0.5);
+  await watch();
+  const fetchInbox = jest.fn(async () => ({ pages: [], pageParams: [] }));
+  const inbox = new QueryObserver(serverCache, { queryKey: INBOX_KEY, queryFn: fetchInbox });
+  stops.push(inbox.subscribe(() => {}));
+  await wait(0);
+  fetchInbox.mockClear();
+  connections[0].say("alert", 30 * SECOND);
+  connections[0].say("notification", 30 * SECOND);
+  await wait(14 * SECOND);
+  expect([fetchAlerts.mock.calls.length, fetchInbox.mock.calls.length]).toEqual([1, 0]);
+  await wait(2 * SECOND);
+  expect([fetchAlerts.mock.calls.length, fetchInbox.mock.calls.length]).toEqual([1, 1]);
 });

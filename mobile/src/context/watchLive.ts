@@ -58,12 +58,22 @@ export function watchLive(): () => void {
     if (firstLoads > 0 && !isStopped) await runAll();
   }
 
-  function hear({ type, id }: LiveEvent): void {
+  function plan(refresh: Refresh, id: string | null): void {
+    if (isStopped) return;
+    due.set(refresh, (due.get(refresh) ?? []).concat(id ?? []));
+    void flush();
+  }
+
+  // The same for every event, so that those of one write still share their fetches.
+  const placeInCrowd = Math.random();
+
+  function hear({ type, id, spread }: LiveEvent): void {
     if (type === "heartbeat" && due.size === 0) confirmAlerts();
     // A newer server may send types that this app does not know.
-    for (const refresh of REFRESHES[type] ?? [])
-      due.set(refresh, (due.get(refresh) ?? []).concat(id ?? []));
-    if (due.size > 0) void flush();
+    for (const refresh of REFRESHES[type] ?? []) {
+      if (!spread || refresh === followAlerts) plan(refresh, id);
+      else setTimeout(() => plan(refresh, id), spread * placeInCrowd);
+    }
   }
 
   let stream = openLiveStream(hear);

@@ -16,9 +16,14 @@ export interface Broadcast {
   unsettles: boolean;
 }
 
-export function toBroadcast({ type, id, audience }: LiveEvent & Partial<Change>): Broadcast {
+export function toBroadcast({
+  type,
+  id,
+  spread,
+  audience,
+}: LiveEvent & Partial<Change>): Broadcast {
   return {
-    frame: `data: ${JSON.stringify({ type, id })}\n\n`,
+    frame: `data: ${JSON.stringify({ type, id, spread })}\n\n`,
     audience: audience && type !== "resync" ? new Set(audience) : null,
     unsettles: type === "account" || type === "resync",
   };

@@ -7,6 +7,10 @@ import { type Broadcast, type FindReader, LiveStream, toBroadcast } from "./stre
 /** For one server. None is by address, since a whole community may share one. */
 export const STREAM_LIMITS = { inAll: 20_000, forGuests: 15_000, forOneAccount: 20 };
 
+/** From this many streams on, apps are asked to spread their fetches, so that alerts get through. */
+export const CROWD = 1000;
+const SPREAD_A_STREAM = 3;
+
 const RESYNC = toBroadcast({ type: "resync", id: null });
 
 /** The open streams of one server. */
@@ -46,7 +50,9 @@ export class Switchboard {
 
   /** Changes that come together go out in one write to each stream, after the writer has its reply. */
   broadcast(event: LiveEvent | Change): void {
-    if (this.#unsent.push(toBroadcast(event)) > 1) return;
+    const { size } = this.#streams;
+    const spread = size >= CROWD ? size * SPREAD_A_STREAM : undefined;
+    if (this.#unsent.push(toBroadcast({ ...event, spread })) > 1) return;
     setImmediate(() => {
       const broadcasts = this.#unsent.splice(0);
       for (const stream of this.#streams) stream.offer(broadcasts);

@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events";
 import { expect, test, vi } from "vitest";
-import { Switchboard } from "../../src/live/switchboard";
+import { CROWD, Switchboard } from "../../src/live/switchboard";
 import { testCommunity } from "../support";
 import { BAND, listen, sendAlert, STAFF, until } from "./support";
 
@@ -102,4 +102,16 @@ test("a reader who has stopped reading is dropped", () => {
   new Switchboard(async () => null).connect(response, null);
   expect(response.destroy).toHaveBeenCalled();
   expect(response.write).not.toHaveBeenCalled();
+});
+
+test("a crowd is asked to spread its fetches", async () => {
+  const board = new Switchboard(async () => null);
+  const responses = Array.from({ length: CROWD }, () => fakeResponse());
+  for (const response of responses) board.connect(response, null);
+  board.broadcast({ type: "post", id: "p" });
+  await until(() =>
+    expect(responses[0].write).toHaveBeenLastCalledWith(
+      'data: {"type":"post","id":"p","spread":3000}\n\n',
+    ),
+  );
 });
