@@ -1,5 +1,5 @@
 import { SECOND } from "@tribal-news/contract";
-import { type Dialect, PostgresDialect } from "kysely";
+import { CompiledQuery, type Dialect, PostgresDialect } from "kysely";
 import pg from "pg";
 
 export function connectionOptions(connectionString: string): pg.ClientConfig {
@@ -25,5 +25,11 @@ export function postgresDialect(connectionString: string): Dialect {
   // A dropped connection fails the query that uses it; unheard, its event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    // Every query here is short, and compiling one that the planner overrates takes many times as long.
+    async onCreateConnection(connection) {
+      await connection.executeQuery(CompiledQuery.raw("set jit = off"));
+    },
+  });
 }
