@@ -34,7 +34,8 @@ test("the page's order stays the order on screen, and the place is kept after a 
   await wheelTo(page, "Notice 5", 500);
   await wheelTo(page, "Notice 25", -400);
   const tops = await cards(page).evaluateAll((all) =>
-    all.map((card) => card.getBoundingClientRect().top),
+    // A row may be unmounted between being found and being measured.
+    all.filter((card) => card.isConnected).map((card) => card.getBoundingClientRect().top),
   );
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
   expect(tops.length).toBeLessThan(60);
