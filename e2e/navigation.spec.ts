@@ -1,4 +1,4 @@
-import { checkScreen, enlargeText, expect, openApp, openTab, test, text } from "./support";
+import { checkScreen, enlargeText, expect, field, openApp, openTab, test, text } from "./support";
 
 test("tabs have addresses, and the browser's back button follows them", async ({
   page,
@@ -22,4 +22,19 @@ test("a screen whose download failed can be tried again", async ({ page, communi
   await page.unroute("**/lateScreens-*");
   await page.getByRole("button", { name: "Try again" }).click();
   await expect(text(page, "Wren Sampleton")).toBeVisible();
+});
+
+test("Sign-in sends on someone who is signed in, and a reload asks before it drops their words", async ({
+  page,
+  community,
+}) => {
+  await openApp(page, community, { as: await community.join(), path: "sign-in" });
+  await expect(text(page, "No posts yet")).toBeVisible();
+  await openApp(page, community, { path: "support/new" });
+  await field(page, "Message").click();
+  await field(page, "Message").pressSequentially("Help");
+  const asked = page.waitForEvent("dialog").then((dialog) => dialog.dismiss());
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await asked;
+  await expect(field(page, "Message")).toHaveValue("Help");
 });

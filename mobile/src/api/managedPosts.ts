@@ -3,9 +3,12 @@ import type { ConsolePostsQuery, Page, Post, PostChanges } from "@tribal-news/co
 import { hasCode } from "./failure";
 import { http } from "./http";
 import { itemsOf, type PagedOptions, pagedQuery } from "./paged";
-import { ADMIN, serverCache } from "./serverCache";
+import { ADMIN, refreshQueries, serverCache } from "./serverCache";
 
 const LIST_KEY = [ADMIN, "postList"];
+export const UNSENT_POSTS_KEY = [ADMIN, "unsentPosts"];
+
+export const refreshManagedPosts = (): Promise<void> => refreshQueries(LIST_KEY, UNSENT_POSTS_KEY);
 
 export const managedPostsQuery = (status: ConsolePostsQuery["status"]): PagedOptions<Page<Post>> =>
   pagedQuery([...LIST_KEY, status], "/admin/posts", { status });

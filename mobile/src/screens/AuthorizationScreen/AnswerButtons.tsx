@@ -13,6 +13,7 @@ import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { ConfirmSheet } from "../../components/ConfirmSheet";
 import { TextField } from "../../components/TextField";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useSubmit } from "../../hooks/useSubmit";
 import { strings } from "../../i18n/en";
 
@@ -30,7 +31,8 @@ export function AnswerButtons({ request }: { request: DocumentRequest }): ReactE
     defaultValues: { reason: "", correctionText: "" },
   });
   const submit = useSubmit(form, (answer, key) => answerRequest(request.id, answer, key));
-  const { isSubmitting } = form.formState;
+  const { isSubmitting, dirtyFields } = form.formState;
+  const guard = useLeaveGuard(Boolean(dirtyFields.reason || dirtyFields.correctionText));
   const explanation = verdict && EXPLANATIONS[verdict];
 
   const buttonFor = (status: Verdict): ReactElement => (
@@ -68,6 +70,7 @@ export function AnswerButtons({ request }: { request: DocumentRequest }): ReactE
           )}
         </ConfirmSheet>
       )}
+      {guard.sheet}
     </>
   );
 }

@@ -38,7 +38,7 @@ export function NoticeComposerScreen({ navigation }: ScreenProps<"NoticeComposer
     deliver: sendNotice,
     onSent() {
       showToast(words.sent);
-      navigation.popTo("Console");
+      if (navigation.isFocused()) navigation.popTo("Console");
     },
   });
   const { reviewed } = sending;

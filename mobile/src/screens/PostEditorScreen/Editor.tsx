@@ -1,6 +1,7 @@
 import type { Post, PostInput, PostStatus, Zone } from "@tribal-news/contract";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
+import { refreshManagedPosts } from "../../api/managedPosts";
 import { refreshPosts } from "../../api/posts";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
@@ -58,6 +59,8 @@ export function Editor({ stored: latest, zone, onSaved, ...opening }: EditorProp
     if (Object.keys(typedSince).length > 0)
       await editorDrafts().write(postDraftId(post.id), { ...typedSince, editedPost: post });
     void refreshPosts();
+    // Its writer may have gone back to the list meanwhile.
+    void refreshManagedPosts();
     const state = input.publishAt ? stateOf(post, Date.now()) : status;
     showToast(isLive && state === "published" ? strings.common.saved : words.done[state]);
     onSaved();

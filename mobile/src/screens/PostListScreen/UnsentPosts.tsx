@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ADMIN } from "../../api/serverCache";
+import { UNSENT_POSTS_KEY } from "../../api/managedPosts";
 import { LinkCard } from "../../components/LinkCard";
 import { strings } from "../../i18n/en";
 import { unsentPosts } from "../../store/editorDrafts";
@@ -14,7 +14,7 @@ const words = strings.editor;
 export function UnsentPosts(): ReactElement | null {
   const navigation = useNavigation();
   const { data: drafts = [] } = useQuery({
-    queryKey: [ADMIN, "unsentPosts"],
+    queryKey: UNSENT_POSTS_KEY,
     queryFn: unsentPosts,
     enabled: useIsFocused(),
   });

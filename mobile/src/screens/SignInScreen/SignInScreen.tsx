@@ -21,6 +21,7 @@ import type { ScreenProps } from "../../navigations/routes";
 import { leaveSignIn } from "../../navigations/signInFlow";
 import { continueAsGuest } from "../../store/account";
 import { showFirstError } from "../../store/firstError";
+import { currentUser } from "../../store/session";
 import { clearSignInDraft, useSignInDraft } from "../../store/signInDraft";
 import { shared } from "../../styles/shared";
 
@@ -47,6 +48,10 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     form.getValues("password") ? submit() : password.current?.focus();
   // The next person to hold this phone starts afresh.
   useEffect(() => clearSignInDraft, []);
+  // A bookmark or the browser's Forward can lead here.
+  useEffect(() => {
+    if (currentUser()) navigation.popTo("Tabs");
+  }, [navigation]);
 
   function open(screen: "Register" | "ForgotPassword"): void {
     useSignInDraft.setState({ email: form.getValues("email") });
