@@ -3,6 +3,7 @@ import { categorySchema, postSchema } from "./posts";
 import { z } from "./zod";
 
 export const CAROUSEL_SIZE = 5;
+export const MAX_SEARCH_LENGTH = 200;
 
 /** Each view belongs to one chip. */
 export const VIEW_CATEGORIES = { upcoming: "event", open: "job" } as const;
@@ -10,7 +11,7 @@ export const VIEW_CATEGORIES = { upcoming: "event", open: "job" } as const;
 export const feedQuerySchema = pageQuerySchema.extend({
   category: blankAsUnset(categorySchema),
   view: blankAsUnset(z.enum(["upcoming", "open"])),
-  q: z.string().max(200).optional(),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional(),
 });
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 

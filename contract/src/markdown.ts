@@ -12,6 +12,20 @@ const PHONE_NUMBER = new RegExp(
   `((?<![\\w+$/-])(?:\\+?1${GAP}?)?(?:\\([2-9]\\d\\d\\)${GAP}?|[2-9]\\d\\d${GAP})[2-9]\\d\\d${GAP}\\d{4}(?!-?\\d))`,
 );
 
+export interface TextPart {
+  text: string;
+  /** What a tap on it opens. */
+  href?: string;
+}
+
+function splitPhoneNumbers(words: string): TextPart[] {
+  return words
+    .split(PHONE_NUMBER)
+    .map((text, index) =>
+      index % 2 === 1 ? { text, href: `tel:+1${text.replace(/\D/g, "").slice(-10)}` } : { text },
+    );
+}
+
 function wordsOf(tokens: Token[]): string {
   return tokens
     .map((token) => {
@@ -34,10 +48,11 @@ function sentencesOf(blocks: Token[]): string {
 /** Turns images into their alt text, unwraps links that may not open, and links phone numbers. */
 function tame(inline: Token[], newToken: NewToken): Token[] {
   const text = (content: string): Token => Object.assign(newToken("text", "", 0), { content });
-  const dialled = (number: string): Token[] => {
+  const tokensOf = ({ text: content, href }: TextPart): Token[] => {
+    if (!href) return [text(content)];
     const link = newToken("link_open", "a", 1);
-    link.attrSet("href", `tel:+1${number.replace(/\D/g, "").slice(-10)}`);
-    return [link, text(number), newToken("link_close", "a", -1)];
+    link.attrSet("href", href);
+    return [link, text(content), newToken("link_close", "a", -1)];
   };
   const linksKept: boolean[] = [];
 
@@ -50,9 +65,7 @@ function tame(inline: Token[], newToken: NewToken): Token[] {
     }
     if (token.type === "link_close") return linksKept.pop() ? token : [];
     if (token.type !== "text" || linksKept.includes(true)) return token;
-    return token.content
-      .split(PHONE_NUMBER)
-      .flatMap((part, index) => (index % 2 === 1 ? dialled(part) : text(part)));
+    return splitPhoneNumbers(token.content).flatMap(tokensOf);
   });
 }
 
@@ -75,6 +88,16 @@ let shared: MarkdownIt | undefined;
 /** The one reading of a post's Markdown, for the app and the public pages alike. */
 export function safeMarkdown(): MarkdownIt {
   return (shared ??= configure());
+}
+
+/** Text that is not Markdown, cut at its phone numbers and addresses. The parts join to what was typed. */
+export function splitLinks(words: string): TextPart[] {
+  const links = (safeMarkdown().linkify.match(words) ?? []).filter(({ url }) => OPENABLE.test(url));
+  const wordsBefore = (position: number): TextPart[] =>
+    splitPhoneNumbers(words.slice(links[position - 1]?.lastIndex, links[position]?.index));
+  return links
+    .flatMap(({ raw, url }, position) => [...wordsBefore(position), { text: raw, href: url }])
+    .concat(wordsBefore(links.length));
 }
 
 /** The words of some Markdown on one line. With `max`, cut between words to at most that many visible characters. */

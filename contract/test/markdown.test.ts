@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { plainText, safeMarkdown } from "../src";
+import { plainText, safeMarkdown, splitLinks } from "../src";
 
 const render = (text) => safeMarkdown().renderInline(text);
 
@@ -66,4 +66,16 @@ test("an indented paragraph is a paragraph", () => {
   expect(safeMarkdown().render("Dear members,\n\n\tCall **now**.\n\n    Thank you.")).toBe(
     "<p>Dear members,</p>\n<p>Call <strong>now</strong>.</p>\n<p>Thank you.</p>\n",
   );
+});
+
+test("plain text is cut at its numbers and addresses, and loses nothing", () => {
+  const pieces = ["250-555-0142", "www.example.org", "ftp://example.org", "*", " ", "\n", "ᐊ", "."];
+  const typed = fc.array(fc.constantFrom(...pieces)).map((chosen) => chosen.join(""));
+  const joined = (words) => splitLinks(words).reduce((all, { text }) => all + text, "");
+  fc.assert(
+    fc.property(typed, (words) => joined(words) === words),
+    { seed: 7 },
+  );
+  const hrefs = splitLinks(pieces.join(" ")).flatMap(({ href }) => href ?? []);
+  expect(hrefs).toEqual(["tel:+12505550142", "http://www.example.org"]);
 });

@@ -25,7 +25,7 @@ test("a cold start with no signal has the feed, search, unopened posts and waiti
   expect(screen.getByText("Waiting to send")).toBeOnTheScreen();
   await press("Search");
   await type("Search posts", "stolo");
-  await screen.findByText("Searching only the posts saved on this phone.");
+  await screen.findByText("Searching only the posts saved on this device.");
   expect(screen.queryByText("Road work")).toBeNull();
   await press(/^Stó:lō night/, "link");
   expect(await screen.findByText("a dish")).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import { formatMoment } from "../utils/when";
 import { styles } from "./AlertSummary.styles";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { LinkedText } from "./LinkedText";
 
 const { alerts } = strings;
 
@@ -33,7 +34,7 @@ export function AlertSummary({ title, alert, checkedAt }: AlertSummaryProps): Re
   const until =
     unconfirmedEnd(alert, clock) ??
     (!ending && expiresAt ? alerts.until(formatMoment(expiresAt, clock)) : null);
-  const lastWord = ending && alert.updates.find((update) => update.ending)?.text;
+  const advice = ending ? alert.updates.find((update) => update.ending)?.text : alert.instructions;
   return (
     <>
       <View style={[styles.banner, { backgroundColor: ground }]}>
@@ -56,11 +57,7 @@ export function AlertSummary({ title, alert, checkedAt }: AlertSummaryProps): Re
         <AppText level={3} variant="strong">
           {ending ? alertAdvice(alert) : alerts.whatToDo}
         </AppText>
-        {(!ending || lastWord) && (
-          <AppText selectable variant="lead">
-            {ending ? lastWord : alert.instructions}
-          </AppText>
-        )}
+        {advice ? <LinkedText variant="lead" text={advice} /> : null}
         {until && <AppText variant="smallStrong">{until}</AppText>}
       </View>
     </>

@@ -14,6 +14,7 @@ import { AlertSummary } from "./AlertSummary";
 import { AppText } from "./AppText";
 import { styles } from "./EmergencyTakeover.styles";
 import { GuardedButton } from "./GuardedButton";
+import { LinkedText } from "./LinkedText";
 
 const { alerts } = strings;
 
@@ -57,7 +58,7 @@ export function EmergencyTakeover(): ReactElement | null {
                   ),
                 )}
               </AppText>
-              {update && <AppText>{update.text}</AppText>}
+              {update && <LinkedText text={update.text} />}
             </View>
           </View>
           <View style={shared.page}>

@@ -6,6 +6,9 @@ import { hasLargeText } from "../styles/tokens";
 import { AppText } from "./AppText";
 import { styles } from "./HeaderBand.styles";
 
+/** The band never scrolls away, so a long name must not crowd out the page. */
+const TITLE_LINES = hasLargeText ? 3 : 2;
+
 export interface HeaderBandProps {
   title: string;
   subtitle?: string;
@@ -21,7 +24,7 @@ export function HeaderBand({ title, subtitle, leading, actions }: HeaderBandProp
       <View style={[shared.column, shared.row, styles.content]}>
         {leading}
         <View style={shared.fill}>
-          <AppText level={1} variant="bandTitle" tone="onBrand">
+          <AppText level={1} variant="bandTitle" tone="onBrand" numberOfLines={TITLE_LINES}>
             {title}
           </AppText>
           {subtitle && !hasLargeText && (

@@ -1,5 +1,6 @@
 import { faces } from "../device/typefaces";
 import { colours, radii, space, typography } from "../styles/tokens";
+import { styles as linked } from "./LinkedText.styles";
 
 const code = { ...faces.code, backgroundColor: colours.background, borderColor: colours.hairline };
 const above = { marginTop: space.md, marginBottom: space.xs };
@@ -18,7 +19,7 @@ export const styles = {
   textgroup: { flexShrink: 1 },
   strong: { fontWeight: "normal", ...faces.bold },
   em: { fontStyle: "normal", ...faces.italic },
-  link: { color: colours.brand, textDecorationLine: "underline" },
+  link: linked.link,
   bullet_list: { marginBottom: space.md },
   ordered_list: { marginBottom: space.md },
   blockquote: {

@@ -7,6 +7,7 @@ import { shared } from "../styles/shared";
 import { closingWords, eventWords } from "../utils/postWords";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { LinkedText } from "./LinkedText";
 import { styles } from "./PostFacts.styles";
 
 function Fact({ icon, children }: PropsWithChildren<{ icon: IconName }>): ReactElement {
@@ -48,7 +49,7 @@ export function PostFacts({ post }: { post: Post }): ReactElement | null {
       </Fact>
       {post.location ? (
         <Fact icon="map-marker-alt">
-          <AppText>{post.location}</AppText>
+          <LinkedText text={post.location} />
         </Fact>
       ) : null}
     </View>

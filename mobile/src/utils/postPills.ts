@@ -1,7 +1,7 @@
 import { type Category, isJobOpen, type Post } from "@tribal-news/contract";
 import type { PillProps } from "../components/Pill";
 import { strings } from "../i18n/en";
-import { kindOf } from "./postWords";
+import { audienceOf, kindOf } from "./postWords";
 import type { Clock } from "./when";
 
 const { feed } = strings;
@@ -20,7 +20,6 @@ export function postPills(post: Post, clock: Clock): PillProps[] {
   if (post.cancelled) pills.push({ label: feed.cancelled, tone: "emergency" });
   else if (post.previousEventStart) pills.push({ label: feed.moved, tone: "caution" });
   if (!isJobOpen(post.jobClosesAt, clock.now, clock.zone)) pills.push({ label: feed.closed });
-  if (post.audienceNames.length > 0)
-    pills.push({ label: post.audienceNames.join(", "), icon: "lock" });
+  if (post.audienceNames.length > 0) pills.push({ label: audienceOf(post), icon: "lock" });
   return pills;
 }

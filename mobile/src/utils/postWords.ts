@@ -22,16 +22,21 @@ import {
   todayOf,
 } from "./when";
 
-const { feed, formats } = strings;
+const { common, feed, formats } = strings;
 const EXCERPT_LENGTH = 110;
+const GROUPS_NAMED = 3;
 
 export function kindOf({ kind, category, alert }: Post): string {
   if (kind === "alert") return alert?.endedAt ? feed.endedAlert : feed.alert;
   return kind === "pressRelease" ? feed.pressRelease : feed.kinds[category];
 }
 
-export const audienceOf = ({ audienceNames }: Post): string =>
-  audienceNames.join(", ") || strings.common.everyone;
+/** Short enough for a pill: a post may be for 50 groups. */
+export function audienceOf({ audienceNames: names }: Post, most: number = GROUPS_NAMED): string {
+  if (names.length <= most) return names.join(", ") || common.everyone;
+  const named = names.slice(0, most - 1);
+  return common.andMore(named.join(", "), names.length - named.length);
+}
 
 export interface EventWords extends EventSpan {
   days: string;
@@ -58,20 +63,35 @@ function hoursIn(zone: Zone, span: EventSpan, hasEnd: boolean, clock: Clock): st
   );
 }
 
+/** In the Nation's zone, naming each day once. */
+function daysAndHours(
+  span: EventSpan,
+  { eventEnd, allDay }: Post,
+  clock: Clock,
+): Pick<EventWords, "days" | "hours"> {
+  const { zone } = clock;
+  const first = formatFullDay(span.firstDay, clock);
+  if (eventEnd === null || span.lastDay === span.firstDay) {
+    const hours = allDay ? feed.allDay : hoursIn(zone, span, eventEnd !== null, clock);
+    return { days: first, hours };
+  }
+  if (allDay) {
+    return { days: formats.range(first, formatFullDay(span.lastDay, clock)), hours: feed.allDay };
+  }
+  const at = (instant: number): string =>
+    formats.dayAtTime(formatFullDay(dayInZone(instant, zone), clock), formatTime(instant, zone));
+  return { days: at(span.start), hours: formats.until(at(span.end)) };
+}
+
 export function eventWords(post: Post, clock: Clock): EventWords | null {
   const { eventStart, eventEnd, allDay } = post;
   if (eventStart === null) return null;
   const span = eventSpan({ eventStart, eventEnd, allDay }, clock.zone);
   const hasEnd = eventEnd !== null;
-  const first = formatFullDay(span.firstDay, clock);
   const hasOwnTime = !allDay && phoneDiffers(span.start, clock);
   return {
     ...span,
-    days:
-      hasEnd && span.lastDay !== span.firstDay
-        ? formats.range(first, formatFullDay(span.lastDay, clock))
-        : first,
-    hours: allDay ? feed.allDay : hoursIn(clock.zone, span, hasEnd, clock),
+    ...daysAndHours(span, post, clock),
     yourHours: hasOwnTime ? formats.yourTime(hoursIn(clock.phoneZone, span, hasEnd, clock)) : null,
   };
 }

@@ -59,7 +59,7 @@ export function AlertControlScreen({
       <View style={shared.card}>
         <View style={shared.wrap}>
           <Pill {...standingPill(alert)} />
-          <Pill label={audienceOf(post)} />
+          <Pill label={audienceOf(post, Infinity)} />
         </View>
         <AppText level={2} variant="heading">
           {post.title}

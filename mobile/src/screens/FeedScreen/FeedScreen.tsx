@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { CATEGORIES, type Category } from "@tribal-news/contract";
+import { CATEGORIES, type Category, MAX_SEARCH_LENGTH } from "@tribal-news/contract";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { alertsQuery, type FeedFilter } from "../../api/feed";
@@ -34,7 +34,9 @@ export function FeedScreen(): ReactElement {
   const [{ category, view }, setChoice] = useState<FeedFilter>({});
   const [typed, setTyped] = useState<string | null>(null);
   const isSearching = typed !== null;
-  const q = useSettledValue(typed?.trim() ?? "");
+  const words = typed?.trim() ?? "";
+  const isTooLong = words.length > MAX_SEARCH_LENGTH;
+  const q = useSettledValue(isTooLong ? "" : words);
   const filter = useMemo(() => (q ? { category, q } : { category, view }), [category, view, q]);
   const secondView = category && !q ? SECOND_VIEWS[category] : undefined;
 
@@ -44,7 +46,8 @@ export function FeedScreen(): ReactElement {
 
   const header = (
     <>
-      <AlertStrip />
+      {/* Above a keyboard, a few alerts would hide every match. */}
+      {!q && <AlertStrip />}
       <ChipRow
         label={feed.categories}
         choices={CHIPS}
@@ -89,6 +92,7 @@ export function FeedScreen(): ReactElement {
               inputMode="search"
               label={feed.searchPosts}
               placeholder={feed.searchPosts}
+              error={isTooLong ? feed.searchTooLong(MAX_SEARCH_LENGTH) : undefined}
               value={typed}
               onChange={setTyped}
             />

@@ -50,7 +50,8 @@ export function withMonths(rows: FeedRow[], clock: Clock): FeedRow[] {
   let last = "";
   return rows.flatMap((row): FeedRow[] => {
     if (row.type !== "post" || !row.post.eventStart) return [row];
-    const start = inZone(row.post.eventStart, clock.zone);
+    // What is already under way belongs to this month.
+    const start = inZone(Math.max(Date.parse(row.post.eventStart), clock.now), clock.zone);
     const title = start.format(isThisYear(start.format("YYYY"), clock) ? month : monthWithYear);
     if (title === last) return [row];
     last = title;

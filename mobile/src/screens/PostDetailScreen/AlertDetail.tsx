@@ -21,6 +21,7 @@ import { useCommunity } from "../../hooks/useCommunity";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
 import { alertPoster } from "../../utils/alertPoster";
+import { audienceOf } from "../../utils/postWords";
 import { dotted } from "../../utils/text";
 import { showToast, toastFailure } from "../../utils/toast";
 import { formatMoment } from "../../utils/when";
@@ -93,7 +94,7 @@ export function AlertDetail(props: AlertDetailProps): ReactElement | null {
         <AlertTimeline alert={alert} sentAt={sentAt} />
         <View style={shared.rule} />
         {post.audienceNames.length > 0 && (
-          <PillRow pills={post.audienceNames.map((label) => ({ label, icon: "lock" }))} />
+          <PillRow pills={[{ label: audienceOf(post), icon: "lock" }]} />
         )}
         <AppText variant="small" tone="secondary">
           {dotted(

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
+import { LinkedText } from "../../components/LinkedText";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
 import { shared } from "../../styles/shared";
@@ -44,7 +45,7 @@ export function AlertTimeline({ alert, sentAt }: AlertTimelineProps): ReactEleme
               <AppText variant="smallStrong" tone="secondary">
                 {dotted(capitalised(formatMoment(step.at, clock)), step.change)}
               </AppText>
-              {step.text && <AppText selectable>{step.text}</AppText>}
+              {step.text && <LinkedText text={step.text} />}
             </View>
           </View>
         ))}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { AttachmentView } from "../../components/AttachmentView";
 import { Button } from "../../components/Button";
+import { LinkedText } from "../../components/LinkedText";
 import { Pill } from "../../components/Pill";
 import { useClock } from "../../context/ClockProvider";
 import { strings } from "../../i18n/en";
@@ -28,7 +29,7 @@ export function SentMessage({ message }: { message: TicketMessage }): ReactEleme
       <AppText variant="smallStrong" tone="secondary">
         {words.byLine(isOwn ? words.you : author, formatMoment(message.createdAt, clock))}
       </AppText>
-      <AppText selectable>{message.text}</AppText>
+      <LinkedText text={message.text} />
       {attachmentKey && <AttachmentView mediaKey={attachmentKey} label={words.screenshot} />}
     </View>
   );
