@@ -51,7 +51,7 @@ test("a tap outside a sheet puts the keyboard away and keeps what was typed", as
   expect(dismiss).toHaveBeenCalled();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Wren");
   fireEvent.press(outside());
-  expect(screen.queryByLabelText("Name")).toBeNull();
+  expect(screen.queryByLabelText("Name")).not.toBeOnTheScreen();
 });
 
 test("a sheet steps aside for a screen that opens over it, and comes back as it was", async () => {
@@ -60,7 +60,7 @@ test("a sheet steps aside for a screen that opens over it, and comes back as it 
   await type("Name", "Wren");
   await goTo("Support");
   await screen.findByText("No tickets yet");
-  expect(screen.queryByLabelText("Name", { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByLabelText("Name", { includeHiddenElements: true })).not.toBeOnTheScreen();
   await press("Back");
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Wren");
 });

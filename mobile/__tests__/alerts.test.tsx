@@ -58,7 +58,7 @@ test("Sign-in names each alert's standing, ended ones last, and none takes over 
 
   await press("Withdrawn: Flood");
   await sees("This alert was sent in error and has been withdrawn.");
-  expect(screen.queryByText("Be ready to leave.")).toBeNull();
+  expect(screen.queryByText("Be ready to leave.")).not.toBeOnTheScreen();
 });
 
 test("a warning raised to emergency takes over once, with a buzz and an announcement", async () => {
@@ -150,7 +150,7 @@ test("a warning that expires while the phone is offline stays up as not confirme
   await standIn.runJobs();
   await setSignal(standIn, true);
   await findButton("Expired: Road closed");
-  expect(screen.queryByText(/not confirmed/)).toBeNull();
+  expect(screen.queryByText(/not confirmed/)).not.toBeOnTheScreen();
 });
 
 test("an alert prints as text, calls the band office, and is shared only when public", async () => {
@@ -179,5 +179,7 @@ test("an alert prints as text, calls the band office, and is shared only when pu
 
   await goTo("PostDetail", { id: closed.id });
   await sees("ADVISORY · IN EFFECT");
-  await waitFor(() => expect(screen.queryByRole("button", { name: "Share alert" })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole("button", { name: "Share alert" })).not.toBeOnTheScreen(),
+  );
 });

@@ -42,7 +42,7 @@ test("alerts give way to a search's matches, and an overlong search says its lim
   await press("Search");
   await type("Search posts", "canoe");
   await sees("No posts match");
-  expect(screen.queryByText(/Boil water/)).toBeNull();
+  expect(screen.queryByText(/Boil water/)).not.toBeOnTheScreen();
   await type("Search posts", "x".repeat(201));
   await sees("Search for at most 200 characters.");
   await sees(/Boil water/);

@@ -52,7 +52,7 @@ test("a 422 shows under its field, and what was typed outlasts it and a restart"
   await press("Save draft");
   await screen.findByText("Not this title.");
   screen.getByDisplayValue("Bring a knife.");
-  expect(screen.queryByText(/not confirmed/)).toBeNull();
+  expect(screen.queryByText(/not confirmed/)).not.toBeOnTheScreen();
   expect(await countUnsentWork()).toBe(1);
 
   await reopenApp();
@@ -60,7 +60,7 @@ test("a 422 shows under its field, and what was typed outlasts it and a restart"
   await screen.findByDisplayValue("Bring a knife.");
   await press("Discard changes");
   await press("Discard");
-  expect(screen.queryByDisplayValue("Bring a knife.")).toBeNull();
+  expect(screen.queryByDisplayValue("Bring a knife.")).not.toBeOnTheScreen();
   expect(await countUnsentWork()).toBe(0);
 });
 
@@ -153,7 +153,7 @@ test("an edit is found and carried on after a restart with no signal, and undoes
   await setSignal(standIn, true);
   await press("Publish changes");
   await findButton(/^Winter feast, Published/);
-  await waitFor(() => expect(screen.queryByText("Changes not sent yet")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Changes not sent yet")).not.toBeOnTheScreen());
   expect((await admin.get(`/admin/posts/${stored.id}`)).body).toBe("At six, in the gym.");
 });
 

@@ -83,6 +83,6 @@ test.each([403, 422])(
     await standIn.fail({ kind, path: "/feed" });
     await openApp({ as: "guest" });
     await screen.findByText("This could not be loaded");
-    expect(screen.queryByText("No posts yet")).toBeNull();
+    expect(screen.queryByText("No posts yet")).not.toBeOnTheScreen();
   },
 );

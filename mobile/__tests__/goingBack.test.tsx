@@ -48,7 +48,7 @@ test("a post that is published after its writer went back no longer shows as uns
   await sees("No posts here");
   release();
   await findButton(/Fish camp, Published, /);
-  await waitFor(() => expect(screen.queryByText("Not sent yet")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Not sent yet")).not.toBeOnTheScreen());
 });
 
 test("someone who left while a ticket was being sent stays where they went", async () => {

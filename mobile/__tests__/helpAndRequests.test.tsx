@@ -71,7 +71,7 @@ test("acceptance check 9: rejecting a document needs a reason", async () => {
   await sees(/An answer is final/);
   await sees("Rejected");
   expect(await onServer()).toMatchObject({ status: "rejected", reason: "Wrong lot number" });
-  expect(screen.queryByRole("button", { name: "Authorize" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Authorize" })).not.toBeOnTheScreen();
 });
 
 test("authorizing asks first", async () => {
@@ -113,12 +113,12 @@ test("an internal request goes to an administrator, and its sender cannot answer
   await press(/^Internal/, "checkbox");
   await press(/^Choose a person/);
   await sees("Kit Placeholder");
-  expect(screen.queryByText("Wren Sampleton")).toBeNull();
+  expect(screen.queryByText("Wren Sampleton")).not.toBeOnTheScreen();
   await press(/^Kit Placeholder/);
   await press("Send request");
   await press(/^Travel claim, Pending, Internal/);
   await sees("Waiting for Kit Placeholder to answer.");
-  expect(screen.queryByRole("button", { name: "Authorize" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Authorize" })).not.toBeOnTheScreen();
   expect((await colleague.get("/requests")).items).toMatchObject([{ internal: true }]);
 });
 
@@ -162,7 +162,7 @@ test("a message whose reply is lost waits through a restart and is stored once",
   await goTo("Ticket", { id });
   await sees("Waiting to send");
   await setSignal(standIn, true);
-  await waitFor(() => expect(screen.queryByText("Waiting to send")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Waiting to send")).not.toBeOnTheScreen());
   expect(screen.getAllByText("Still silent")).toHaveLength(1);
   expect(await texts()).toEqual(["Since Monday", "Still silent"]);
 });
@@ -174,7 +174,7 @@ test("a refused message stays, with the reason, until it is discarded", async ()
   await sees("Not sent");
   await sees("Still silent");
   await press("Discard message");
-  await waitFor(() => expect(screen.queryByText("Still silent")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Still silent")).not.toBeOnTheScreen());
 });
 
 test("the next account gets no Staff post, draft or queued message of the last", async () => {

@@ -89,7 +89,7 @@ test("an alert that ended before the first sync shows as ended, and never says t
   expect(titles()).toEqual(["1 new item in your Inbox"]);
   await openTab("Inbox");
   await findButton(/Evacuation order, Unread, Ended/);
-  expect(screen.queryByText(/Leave now/)).toBeNull();
+  expect(screen.queryByText(/Leave now/)).not.toBeOnTheScreen();
 });
 
 test("an item fetched many times, with a restart between, is raised once", async () => {

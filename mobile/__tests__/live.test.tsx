@@ -76,7 +76,7 @@ test("alerts follow a change of groups with no restart", async () => {
   const regroup = (groupIds) => admin.patch(`/admin/users/${member.user.id}`, { groupIds });
   await advise("Hatchery shut", { audienceGroupIds });
   await openFeed();
-  expect(screen.queryByText(/Hatchery/)).toBeNull();
+  expect(screen.queryByText(/Hatchery/)).not.toBeOnTheScreen();
   await regroup(audienceGroupIds);
   await findButton("Advisory: Hatchery shut");
   await advise("Dock shut", { audienceGroupIds });

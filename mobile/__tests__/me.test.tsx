@@ -27,7 +27,7 @@ async function openMe() {
 test("Me saves a new name and topics, keeps Emergency on, and undoes a switch that failed", async () => {
   const { standIn, member } = await openMe();
   await sees(/The band office adds people to groups/);
-  expect(screen.queryByText("Admin console")).toBeNull();
+  expect(screen.queryByText("Admin console")).not.toBeOnTheScreen();
   expect(topic("Emergency")).toBeDisabled();
   await press("Edit name");
   await type("Name", "Ada Q̓ Sample");

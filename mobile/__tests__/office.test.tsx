@@ -21,7 +21,7 @@ test("a support agent's console has tickets alone", async () => {
   await openConsole("support");
   await sees("Tickets");
   for (const tile of ["Send an alert", "Posts", "People"])
-    expect(screen.queryByText(tile)).toBeNull();
+    expect(screen.queryByText(tile)).not.toBeOnTheScreen();
 });
 
 test("an administrator is told that no mail is sent, and gives a role with its group", async () => {
@@ -52,7 +52,7 @@ test("a group's name must be its own, and an unused group can be deleted", async
   await press("Delete group");
   await sees("Delete Elders?");
   await press("Delete group");
-  await waitFor(() => expect(screen.queryByText(/Elders/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Elders/)).not.toBeOnTheScreen());
 });
 
 test("the Nation's time zone is found by province", async () => {

@@ -157,7 +157,7 @@ test.each([
   await pressWhenReady(send);
   await seesAny(/^Ended today/);
   expect((await sent())[0].alert.ending).toBe(ending);
-  expect(screen.queryByRole("button", { name: "Send an update" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Send an update" })).not.toBeOnTheScreen();
 });
 
 test("a notice for one person needs that person, and reaches no one else", async () => {
@@ -246,7 +246,7 @@ test("a road closure needs its road, and a missing person a name", async () => {
     await press(start);
     await press("Review and send");
     expect(await screen.findByRole("alert", { name: complaint })).toBeOnTheScreen();
-    expect(screen.queryByText("Send this alert?")).toBeNull();
+    expect(screen.queryByText("Send this alert?")).not.toBeOnTheScreen();
     await press("Start again");
   }
 });

@@ -9,7 +9,7 @@ test("a long-running advisory shows its latest updates first, and the earlier on
   await openApp({ as: "guest" });
   await goTo("PostDetail", { id });
   await screen.findByText("Test of week 8.");
-  expect(screen.queryByText("Test of week 1.")).toBeNull();
+  expect(screen.queryByText("Test of week 1.")).not.toBeOnTheScreen();
   await press("Show earlier updates");
   expect(await screen.findByText("Test of week 1.")).toBeOnTheScreen();
 });

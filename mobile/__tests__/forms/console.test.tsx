@@ -70,7 +70,7 @@ test("an administrator reads a submission and its history, and marks it reviewed
   await press(/^Wren Sampleton, Resubmitted/);
   await screen.findByText("Second try");
   await press("Mark as reviewed");
-  await waitFor(() => expect(screen.queryByText("Mark as reviewed")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Mark as reviewed")).not.toBeOnTheScreen());
   expect((await onServer()).submission.status).toBe("reviewed");
   await press(/^Version 1/);
   expect(await screen.findByText("First try")).toBeOnTheScreen();

@@ -101,7 +101,9 @@ test("after a form drops XL and gains a field, the rest stays and both are flagg
   expect(screen.getByText("This is required.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Wren");
   await press("M", "radio");
-  await waitFor(() => expect(screen.queryByText(/not one of the options now/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/not one of the options now/)).not.toBeOnTheScreen(),
+  );
 });
 
 test("a closed form's draft is read-only, with a notice, and can be discarded", async () => {
@@ -113,10 +115,10 @@ test("a closed form's draft is read-only, with a notice, and can be discarded", 
   expect(screen.getByText(/This form is closed/)).toBeOnTheScreen();
   expect(screen.getByText("Your draft, which was not submitted")).toBeOnTheScreen();
   expect(screen.getByText("Wren")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Submit" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Submit" })).not.toBeOnTheScreen();
   await press("Discard draft");
   await press("Discard");
-  await waitFor(() => expect(screen.queryByText("Wren")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Wren")).not.toBeOnTheScreen());
   expect((await onServer()).draft).toBeNull();
 });
 

@@ -137,7 +137,7 @@ test("a download that stalls can be cancelled, fails after 15 s if it is not, an
     await screen.findByText(/Downloading [1-9]\d%/);
     await press("Cancel: Downloading");
     await waitFor(() => expect(filesOnPhone()).toEqual([]));
-    expect(screen.queryByText(FAILED)).toBeNull();
+    expect(screen.queryByText(FAILED)).not.toBeOnTheScreen();
     await press("Download");
     expect(await screen.findByText(FAILED, {}, { timeout: 30_000 })).toBeOnTheScreen();
     expect(filesOnPhone()).toEqual([]);

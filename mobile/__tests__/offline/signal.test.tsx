@@ -26,14 +26,14 @@ test("a cold start with no signal has the feed, search, unopened posts and waiti
   await press("Search");
   await type("Search posts", "stolo");
   await screen.findByText("Searching only the posts saved on this device.");
-  expect(screen.queryByText("Road work")).toBeNull();
+  expect(screen.queryByText("Road work")).not.toBeOnTheScreen();
   await press(/^Stó:lō night/, "link");
   expect(await screen.findByText("a dish")).toBeOnTheScreen();
   await setSignal(standIn, true);
   await waitFor(async () =>
     expect((await reader.get("/likes/ids")).ids).toEqual([published[0].id]),
   );
-  expect(screen.queryByText("Offline")).toBeNull();
+  expect(screen.queryByText("Offline")).not.toBeOnTheScreen();
 });
 
 test.each(["portal", "timeout", 503])(
@@ -108,7 +108,7 @@ test("a year later, with no signal, the alert, every chip, Favourites and the In
     await screen.findByLabelText(/^Advisory: Boil water/);
     await press("Jobs", "tab");
     await screen.findByText("Nurse wanted");
-    expect(screen.queryByText("Feast")).toBeNull();
+    expect(screen.queryByText("Feast")).not.toBeOnTheScreen();
     await openTab("Favourites");
     await screen.findByRole("link", { name: /^Feast/ });
     await openTab("Inbox");

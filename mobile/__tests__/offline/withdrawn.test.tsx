@@ -74,7 +74,7 @@ test("a post that answers 404 when opened leaves the phone, with no other word f
   await archive(office);
   await goTo("PostDetail", { id: office.post.id });
   await waitFor(() => expect(inMemory() + onPhone()).not.toContain("Payroll"));
-  expect(screen.queryByText("Payroll clerk")).toBeNull();
+  expect(screen.queryByText("Payroll clerk")).not.toBeOnTheScreen();
 });
 
 test("a photo and a document that were edited out of a post leave the phone", async () => {

@@ -79,5 +79,5 @@ test("the app carries on when a report cannot be sent", async () => {
   await type(NAME.label, "Wren");
   await press("Submit");
   await waitFor(async () => expect((await onServer()).submission).not.toBeNull());
-  expect(screen.queryByText(/went wrong/)).toBeNull();
+  expect(screen.queryByText(/went wrong/)).not.toBeOnTheScreen();
 });

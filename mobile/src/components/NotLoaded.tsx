@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { isOfflineFailure, messageOf } from "../api/failure";
+import { hasStatus, isOfflineFailure, messageOf } from "../api/failure";
 import { strings } from "../i18n/en";
 import { EmptyState } from "./EmptyState";
 import { Skeletons } from "./Skeletons";
@@ -18,6 +18,8 @@ interface NotLoadedProps {
 /** Stands where a query's data will be: skeletons while it loads, then the reason and a retry. */
 export function NotLoaded({ query, whenOffline }: NotLoadedProps): ReactElement {
   if (!query.error) return <Skeletons />;
+  if (hasStatus(query.error, 404))
+    return <EmptyState icon="eye-slash" title={messageOf(query.error)} />;
   const isOffline = isOfflineFailure(query.error);
   return (
     <EmptyState
