@@ -98,3 +98,22 @@ test.describe("on a touch screen", () => {
     await expect(text(page, "Notice of a feast")).toBeVisible({ timeout: 5000 });
   });
 });
+
+test("reaching the end during a slow refresh loads more once it is over", async ({
+  page,
+  community,
+}) => {
+  await publishNotices(community, 25);
+  await openApp(page, community, { as: "guest" });
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toContain("Notice 5");
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(`${community.url}/feed*`, (route) => released.then(() => route.continue()));
+  await Promise.all([page.waitForRequest(`${community.url}/feed*`), page.reload()]);
+  await wheelTo(page, "Notice 5", 800);
+  await button(page, "Show more").scrollIntoViewIfNeeded();
+  release();
+  await expect(page.getByText("Notice 4", { exact: true })).toBeAttached();
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { LongList } from "../device/LongList";
 import type { LongListProps } from "../device/LongList.types";
@@ -16,7 +16,7 @@ interface ListQuery extends PendingQuery {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
-  fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
+  fetchNextPage?: () => unknown;
 }
 
 interface CardListProps<Item> extends Pick<
@@ -44,7 +44,15 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
     ),
     [renderCard],
   );
-  const loadMore = (): void => void query.fetchNextPage?.({ cancelRefetch: false });
+
+  // A list tells of its end only once, and a refresh may be under way just then or cut in afterwards.
+  const { fetchNextPage, hasNextPage, isFetching, isFetchNextPageError } = query;
+  const lastId = items.at(-1)?.id;
+  const [reachedId, setReachedId] = useState<string | undefined | null>(null);
+  const isMoreDue = reachedId === lastId && hasNextPage && !isFetching && !isFetchNextPageError;
+  useEffect(() => {
+    if (isMoreDue) fetchNextPage?.();
+  }, [isMoreDue, fetchNextPage, query.data]);
 
   async function refresh(): Promise<void> {
     setPulled(true);
@@ -60,7 +68,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       renderItem={renderItem}
       refreshing={isPulled}
       onRefresh={refresh}
-      onEndReached={() => query.hasNextPage && !query.isFetchNextPageError && loadMore()}
+      onEndReached={() => setReachedId(lastId)}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
@@ -74,8 +82,12 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
           {query.isFetchingNextPage ? (
             <ActivityIndicator aria-label={strings.common.loading} color={colours.brand} />
           ) : (
-            query.hasNextPage && (
-              <Button look="text" label={strings.common.showMore} onPress={loadMore} />
+            hasNextPage && (
+              <Button
+                look="text"
+                label={strings.common.showMore}
+                onPress={() => fetchNextPage?.()}
+              />
             )
           )}
         </View>
