@@ -5,6 +5,7 @@ import { createPostTables } from "./migrations/0003-posts";
 import { createNotificationTables } from "./migrations/0004-notifications";
 import { createPaperworkTables } from "./migrations/0005-paperwork";
 import { prepareForCrowds } from "./migrations/0006-crowds";
+import { lineUpPostsToIndex } from "./migrations/0007-reindex";
 import type { MigrationStep } from "./migrations/step";
 import type { AnyDb, Engine } from "./schema";
 
@@ -15,6 +16,7 @@ const STEPS: Record<string, MigrationStep> = {
   "0004-notifications": createNotificationTables,
   "0005-paperwork": createPaperworkTables,
   "0006-crowds": prepareForCrowds,
+  "0007-reindex": lineUpPostsToIndex,
 };
 
 export const MIGRATIONS = Object.keys(STEPS);

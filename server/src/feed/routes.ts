@@ -5,6 +5,7 @@ import { crowdCache } from "../http/crowdCache";
 import { bytesHeldBy, pack, type Packed, sendPacked } from "../http/packed";
 import type { Routes } from "../http/routes";
 import { buildAlertsPage, buildFeedPage } from "./page";
+import { reindexPosts } from "./reindex";
 import { clearPastEntries } from "./shelves";
 
 const FOR_READERS = { config: { access: "reader" }, compress: false } as const;
@@ -32,6 +33,7 @@ export const feedRoutes: Routes = async (app) => {
   }
 
   app.jobs.every(HOUR, "clear past events and jobs", () => clearPastEntries(app.store));
+  app.jobs.every(HOUR, "index posts again after an upgrade", () => reindexPosts(app));
 
   app.get(
     "/feed",

@@ -17,6 +17,10 @@ import { contentsOf } from "./contents";
 async function backedUp() {
   const community = await testCommunity();
   const furnished = await furnish(community);
+  await community.store.db
+    .insertInto("postsToIndex")
+    .values({ postId: furnished.ids.post })
+    .execute();
   const file = join(scratchFolder(), "backup.tar.gz");
   await backUp(community.app.settings, file);
   const target = await newStore();

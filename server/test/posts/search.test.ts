@@ -1,6 +1,7 @@
 import { BUILT_IN_GROUPS } from "@tribal-news/contract";
 import { expect, test } from "vitest";
-import { testConsole, titlesOf } from "../support";
+import { indexWords } from "../../src/feed/wordIndex";
+import { readAll, testCommunity, testConsole, titlesOf } from "../support";
 
 async function office() {
   const community = await testConsole();
@@ -23,6 +24,22 @@ test("search finds plain spellings, follows edits and keeps to the audience", as
   }
   await edit(post, { body: "Salmon" });
   expect([await find("mikmaq"), await find("salm")]).toEqual([[], [post.title]]);
+});
+
+test("after an upgrade, older posts are found by the new spellings too", async () => {
+  const { admin, store, stop, env } = await office();
+  for (let count = 0; count < 25; count++) {
+    const { id } = await admin.publish({ title: "Where:Hall", body: "" });
+    await store.write((tx) => indexWords(tx, id, ["wherehall"]));
+  }
+  await store.db.schema.dropTable("postsToIndex").execute();
+  await store.db.deleteFrom("migrations").where("name", "=", "0007-reindex").execute();
+  await stop();
+
+  const { app, guest } = await testCommunity({ env });
+  expect(await readAll(guest, "/feed?q=hall")).toEqual([]);
+  await app.jobs.runAll();
+  expect(await readAll(guest, "/feed?q=hall")).toHaveLength(25);
 });
 
 test("the pin, featured posts and alerts are all among the matches, newest first", async () => {

@@ -59,5 +59,7 @@ export interface PostTables {
   postWords: { word: string; postId: string };
   /** The same words in one string, with a space on both sides of each, to check common words. */
   postWordLists: { postId: string; words: string };
+  /** Posts whose words were read under older rules; see `feed/reindex.ts`. */
+  postsToIndex: { postId: string };
   likes: { userId: string; postId: string; createdAt: Millis };
 }
