@@ -42,6 +42,8 @@ type Make = (community: Community) => Promise<string | null>;
 export const publicRoutes: Routes = async (app) => {
   const { db } = app.store;
   const shared = crowdCache<Packed | null>(db, { bytesOf: bytesHeldBy, maxAge: SECOND });
+  // The calendar is slow to write and tells no time of its own, so it lasts as long as a feed page.
+  const calendars = crowdCache<Packed>(db, { bytesOf: bytesHeldBy });
   const community = async (): Promise<Community> => ({
     ...(await loadCommunity(db)),
     publicUrl: app.publicUrl(),
@@ -86,8 +88,9 @@ export const publicRoutes: Routes = async (app) => {
   );
 
   app.get("/public/events.ics", { ...OPEN, schema: { produces: [CALENDAR] } }, async (_, reply) => {
-    const make: Make = async (nation) => eventsFeed(await loadListedEvents(db), nation);
-    return send(reply, CALENDAR, await find("events", make));
+    const make = async (): Promise<Packed> =>
+      pack(eventsFeed(await loadListedEvents(db), await community()));
+    return send(reply, CALENDAR, await calendars("events", make));
   });
 
   app.get("/public/alerts.atom", { ...OPEN, schema: { produces: [ATOM] } }, async (_, reply) => {

@@ -107,6 +107,18 @@ test("the calendar holds timed events in UTC and all-day ones by the Nation's da
   );
 });
 
+test("the calendar gains a scheduled event at its time, and loses a restricted one at once", async () => {
+  const { publishEvent, guest, edit } = await setUp();
+  const summaries = async () =>
+    lines(await guest.get("/public/events.ics")).filter((line) => line.startsWith("SUMMARY"));
+  const feast = await publishEvent({ title: "Feast", publishAt: "2027-01-10T10:05:00Z" });
+  expect(await summaries()).toEqual([]);
+  setClock("2027-01-10T10:05:00Z");
+  expect(await summaries()).toEqual(["SUMMARY:Feast"]);
+  await edit(feast, { audienceGroupIds: [STAFF] });
+  expect(await summaries()).toEqual([]);
+});
+
 test("an event's file keeps its UID and raises its SEQUENCE at each edit, even within one second", async () => {
   const { publishEvent, admin } = await setUp();
   const { id } = await publishEvent({ audienceGroupIds: [STAFF] });
