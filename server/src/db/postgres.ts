@@ -12,7 +12,7 @@ export function connectionOptions(connectionString: string): pg.ClientConfig {
   };
 }
 
-export function postgresDialect(connectionString: string): Dialect {
+export function openPool(connectionString: string): pg.Pool {
   const types = new pg.TypeOverrides();
   // Times and counts are bigint, and all fit a double.
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -25,6 +25,10 @@ export function postgresDialect(connectionString: string): Dialect {
   // A dropped connection fails the query that uses it; unheard, its event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
+  return pool;
+}
+
+export function postgresDialect(pool: pg.Pool): Dialect {
   return new PostgresDialect({
     pool,
     // Every query here is short, and compiling one that the planner overrates takes many times as long.

@@ -6,7 +6,7 @@ import { Kysely, sql } from "kysely";
 import type { Settings } from "../settings";
 import { announcedIn, type Change } from "./changes";
 import { migrate } from "./migrate";
-import { postgresDialect } from "./postgres";
+import { openPool, postgresDialect } from "./postgres";
 import { ChangeRelay } from "./relay";
 import { type Db, type Engine, type Tables, type Tx, untyped } from "./schema";
 import { sqliteDialect } from "./sqlite";
@@ -19,6 +19,8 @@ export interface Store {
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   /** What this server and, on PostgreSQL, every other has committed. */
   changes: EventEmitter<{ change: [Change] }>;
+  /** How many queries are in line for a connection to PostgreSQL. */
+  backlog(): number;
   close(): Promise<void>;
 }
 
@@ -39,8 +41,9 @@ export async function connectStore(
   const relay = databaseUrl ? new ChangeRelay(databaseUrl, emit) : null;
   await relay?.start();
   const engine = databaseUrl ? "postgres" : "sqlite";
+  const pool = databaseUrl ? openPool(databaseUrl) : null;
   const db = new Kysely<Tables>({
-    dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqlitePath),
+    dialect: pool ? postgresDialect(pool) : sqliteDialect(sqlitePath),
   });
 
   async function commit<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
@@ -64,7 +67,7 @@ export async function connectStore(
     await Promise.all([relay?.close(), db.destroy()]);
   }
 
-  return { engine, db, write, changes, close };
+  return { engine, db, write, changes, backlog: () => pool?.waitingCount ?? 0, close };
 }
 
 /** Connects to the store, making it or bringing it up to this release first. */

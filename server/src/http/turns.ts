@@ -8,6 +8,8 @@ declare module "fastify" {
 }
 
 export const READS_A_TURN = { usually: 16, whileAccepting: 2 };
+/** Past this, reads wait here rather than for a database connection, where writes would be behind them. */
+const MAX_BACKLOG = 16;
 
 /**
  * Node accepts one connection in each turn of its event loop, and would serve every open connection
@@ -27,7 +29,9 @@ export function takeReadsInTurn(app: FastifyInstance): void {
   function endTurn(): void {
     [wasAccepting, hasAccepted, isEndDue] = [hasAccepted, false, false];
     room = wasAccepting ? READS_A_TURN.whileAccepting : READS_A_TURN.usually;
+    if (app.store.backlog() > MAX_BACKLOG) room = 0;
     if (wasAccepting) endSoon();
+    else if (room === 0) setTimeout(endSoon);
     startReads();
   }
 
